@@ -1,0 +1,8 @@
+/** `inactive` is an interruption that leaves the app visible: a call, the notification shade, the app switcher. */
+export type AppLifecycleState = 'active' | 'inactive' | 'background';
+
+export interface AppLifecycle {
+  getState(): AppLifecycleState;
+  /** Calls `listener` when the state changes, and returns a function that unsubscribes. */
+  subscribe(listener: (state: AppLifecycleState) => void): () => void;
+}

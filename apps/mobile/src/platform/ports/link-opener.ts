@@ -1,0 +1,8 @@
+export interface LinkOpener {
+  /** Opens an `https` page in the in-app browser. */
+  openPage(url: string): Promise<void>;
+  /** Hands a `tel:`, `sms:` or `mailto:` URL to its app. Rejects if the phone has none. */
+  openExternal(url: string): Promise<void>;
+  /** Opens this app's page in the system settings. */
+  openAppSettings(): Promise<void>;
+}

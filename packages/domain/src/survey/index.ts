@@ -1,0 +1,3 @@
+export * from './answer-validation';
+export * from './survey-definition';
+export * from './survey-scores';
