@@ -1,1 +1,3 @@
 export * from './eligibility';
+export * from './name-characters';
+export * from './signature';
