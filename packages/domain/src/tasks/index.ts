@@ -1,1 +1,3 @@
-export {};
+export * from './task-events';
+export * from './task-metrics';
+export * from './task-result';
