@@ -1,4 +1,10 @@
-import { countRangeDays, getWeekdayIndex, MAXIMUM_REPORT_DAY_COUNT, MAXIMUM_SLIDER_VALUE } from '@daymark/domain';
+import {
+  countRangeDays,
+  getWeekdayIndex,
+  MAXIMUM_REPORT_DAY_COUNT,
+  MAXIMUM_SLIDER_VALUE,
+  MAXIMUM_WEEKLY_ITEM_COUNT,
+} from '@daymark/domain';
 import { z } from 'zod';
 import { idSchema, localDateSchema } from './primitives';
 import { defineRecordType } from './record-type';
@@ -15,7 +21,7 @@ const weeklyReportSchema = z.object({
   weekStart: localDateSchema.refine((date) => getWeekdayIndex(date) === 0, 'must be a Monday'),
   status: z.enum(['insufficientData', 'ready']),
   surveyCount: z.int().min(0).max(7),
-  items: z.array(weeklyReportItemSchema).max(5),
+  items: z.array(weeklyReportItemSchema).max(MAXIMUM_WEEKLY_ITEM_COUNT),
 });
 export type WeeklyReportPayload = z.infer<typeof weeklyReportSchema>;
 

@@ -1,1 +1,2 @@
 export * from './report-range';
+export * from './weekly-report';
