@@ -1,0 +1,4 @@
+import type { Route } from '../http/route';
+import type { Job } from '../jobs/job';
+
+export type Feature = { routes: Route[]; jobs: Job[] };
