@@ -1,1 +1,3 @@
-export {};
+export * from './correlation';
+export * from './group-contrast';
+export * from './insights';
