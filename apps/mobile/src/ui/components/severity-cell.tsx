@@ -1,0 +1,103 @@
+import type { LocalDate } from '@daymark/domain';
+import type { ReactElement } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { formatWeekday, formatWeekdayInitial } from '../formatters';
+import { getSeverityColors } from '../theme/colors';
+import { createStyleHook, useTheme } from '../theme/theme';
+import { RADII, SPACING } from '../theme/tokens';
+import { Text } from './text';
+
+const CELL_MAXIMUM_SCALE = 1.3;
+
+type SeverityCellProps = { score: number | null; style?: StyleProp<ViewStyle> };
+
+/** A score from 0 to 10 on its color. A null score is a dash, never 0. */
+export function SeverityCell({ score, style }: SeverityCellProps): ReactElement {
+  const styles = useStyles();
+  const { colors, colorScheme } = useTheme();
+  const { fill, outline, numeral } =
+    score === null
+      ? { fill: colors.surface, outline: colors.border, numeral: colors.textSecondary }
+      : getSeverityColors(colorScheme, score);
+  return (
+    <View style={[styles.cell, { backgroundColor: fill, borderColor: outline }, style]}>
+      <Text variant="label" isTabular maximumScale={CELL_MAXIMUM_SCALE} style={{ color: numeral }}>
+        {score ?? '–'}
+      </Text>
+    </View>
+  );
+}
+
+export type WeekDay = { date: LocalDate; score: number | null };
+
+type WeekRowProps = {
+  /** What the scores measure, such as "Fatigue". Screen readers hear it before the days. */
+  accessibilityLabel: string;
+  days: WeekDay[];
+  /** Marks this date, and draws the dates after it as blank. */
+  today?: LocalDate;
+};
+
+function describeDay({ date, score }: WeekDay): string {
+  return `${formatWeekday(date)} ${score ?? 'no answer'}`;
+}
+
+function DayCell({ date, score, today }: WeekDay & { today?: LocalDate }): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  if (score !== null || !today || date < today) return <SeverityCell score={score} style={styles.dayCell} />;
+  if (date > today) return <View style={[styles.cell, styles.dayCell, styles.futureCell]} />;
+  return (
+    <View style={[styles.cell, styles.dayCell, styles.todayCell]}>
+      <Svg width={24} height={16} viewBox="0 0 24 16">
+        <Path d="M3 11a9 9 0 0 1 18 0z" fill={colors.accent} />
+        <Path d="M1 14.5h22" stroke={colors.primary} strokeWidth={2} strokeLinecap="round" />
+      </Svg>
+    </View>
+  );
+}
+
+/** The row of seven day cells. */
+export function WeekRow({ accessibilityLabel, days, today }: WeekRowProps): ReactElement {
+  const styles = useStyles();
+  const pastDays = days.filter(({ date }) => !today || date <= today);
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${accessibilityLabel}: ${pastDays.map(describeDay).join(', ')}`}
+      style={styles.week}
+    >
+      {days.map((day) => (
+        <View key={day.date} style={styles.day}>
+          <DayCell {...day} today={today} />
+          <Text
+            variant={day.date === today ? 'captionStrong' : 'caption'}
+            color={day.date === today ? 'primary' : 'textSecondary'}
+            align="center"
+            maximumScale={CELL_MAXIMUM_SCALE}
+          >
+            {formatWeekdayInitial(day.date)}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ colors, isLargeText }) => ({
+  cell: {
+    minWidth: 36,
+    minHeight: 32,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderRadius: RADII.cell,
+  },
+  week: { flexDirection: 'row', gap: isLargeText ? SPACING.xs : 6 },
+  day: { flex: 1, gap: SPACING.xs },
+  dayCell: { minWidth: 0, minHeight: 44 },
+  futureCell: { borderColor: colors.surfaceMuted, backgroundColor: colors.surfaceMuted },
+  todayCell: { borderWidth: 2, borderColor: colors.primary, backgroundColor: colors.primaryContainer },
+}));

@@ -1,0 +1,170 @@
+import { MAXIMUM_SLIDER_VALUE } from '@daymark/domain';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { usePlatform } from '../../platform/ports/platform-context';
+import { getSeverityColors } from '../theme/colors';
+import { createStyleHook, useTheme } from '../theme/theme';
+import { RADII, SPACING, TARGET_SIZES } from '../theme/tokens';
+import { Card } from './card';
+import { Icon } from './icon';
+import { Row } from './stack';
+import { Text } from './text';
+import { Touchable } from './touchable';
+import { useHorizontalDrag } from './use-horizontal-drag';
+
+const SCORES = Array.from({ length: MAXIMUM_SLIDER_VALUE + 1 }, (_, score) => score);
+const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+const FIRST_BAR_HEIGHT = 22;
+const BAR_HEIGHT_STEP = 4;
+
+type BarProps = { score: number; isSelected: boolean; onPress(): void };
+
+function Bar({ score, isSelected, onPress }: BarProps): ReactElement {
+  const styles = useStyles();
+  const { fill, outline } = getSeverityColors(useTheme().colorScheme, score);
+  return (
+    <Pressable accessible={false} tabIndex={-1} onPress={onPress} style={styles.column}>
+      <View
+        style={[
+          styles.bar,
+          { height: FIRST_BAR_HEIGHT + score * BAR_HEIGHT_STEP, backgroundColor: fill, borderColor: outline },
+        ]}
+      >
+        {isSelected && <View style={styles.ring} />}
+      </View>
+      <Text
+        variant={isSelected ? 'captionStrong' : 'caption'}
+        color={isSelected ? 'text' : 'textSecondary'}
+        align="center"
+        maximumScale={1.1}
+        selectable={false}
+      >
+        {score}
+      </Text>
+    </Pressable>
+  );
+}
+
+type SeveritySliderProps = {
+  accessibilityLabel: string;
+  /** Null until the participant chooses. */
+  value: number | null;
+  minimumLabel: string;
+  maximumLabel: string;
+  onChange(value: number): void;
+};
+
+/** A score from 0 to 10, set by a tap, a drag, the two step buttons or a screen reader's adjust gesture. */
+export function SeveritySlider({
+  accessibilityLabel,
+  value,
+  minimumLabel,
+  maximumLabel,
+  onChange,
+}: SeveritySliderProps): ReactElement {
+  const styles = useStyles();
+  const { haptics } = usePlatform();
+
+  function selectScore(score: number): void {
+    const limitedScore = Math.min(Math.max(score, 0), MAXIMUM_SLIDER_VALUE);
+    if (limitedScore === value) return;
+    haptics.play('selection');
+    onChange(limitedScore);
+  }
+  const stepScore = (step: number): void => selectScore((value ?? 0) + step);
+  const dragProps = useHorizontalDrag((fraction) => selectScore(Math.floor(fraction * SCORES.length)));
+
+  return (
+    <Card style={styles.card}>
+      <View aria-hidden style={styles.readout}>
+        <Text variant="display" color={value === null ? 'border' : 'text'} isTabular>
+          {value ?? '–'}
+        </Text>
+        <Text variant="captionStrong" color="textSecondary" align="center">
+          {value === null ? 'Tap a number' : `out of ${MAXIMUM_SLIDER_VALUE}`}
+        </Text>
+      </View>
+      <View
+        accessible
+        role="slider"
+        aria-label={accessibilityLabel}
+        accessibilityHint={`0 is ${minimumLabel}. ${MAXIMUM_SLIDER_VALUE} is ${maximumLabel}.`}
+        aria-valuemin={0}
+        aria-valuemax={MAXIMUM_SLIDER_VALUE}
+        aria-valuenow={value ?? undefined}
+        aria-valuetext={value === null ? 'Not answered' : `${value} out of ${MAXIMUM_SLIDER_VALUE}`}
+        accessibilityActions={ADJUST_ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) => stepScore(nativeEvent.actionName === 'increment' ? 1 : -1)}
+        style={styles.track}
+        {...dragProps}
+      >
+        {SCORES.map((score) => (
+          <Bar key={score} score={score} isSelected={score === value} onPress={() => selectScore(score)} />
+        ))}
+      </View>
+      <Row justify="space-between" align="flex-start">
+        <Text variant="caption" color="textSecondary" style={styles.endLabel}>
+          {minimumLabel}
+        </Text>
+        <Text variant="caption" color="textSecondary" align="right" style={styles.endLabel}>
+          {maximumLabel}
+        </Text>
+      </Row>
+      <Row>
+        <Touchable
+          role="button"
+          aria-label="Decrease"
+          disabled={value === 0}
+          onPress={() => stepScore(-1)}
+          style={styles.stepper}
+        >
+          <Icon icon={Minus} />
+        </Touchable>
+        <Touchable
+          role="button"
+          aria-label="Increase"
+          disabled={value === MAXIMUM_SLIDER_VALUE}
+          onPress={() => stepScore(1)}
+          style={styles.stepper}
+        >
+          <Icon icon={Plus} />
+        </Touchable>
+      </Row>
+    </Card>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  card: {
+    flexGrow: 1,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.lg,
+    gap: SPACING.sm,
+  },
+  readout: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  track: { flexDirection: 'row' },
+  column: { flex: 1, justifyContent: 'flex-end', gap: SPACING.sm, paddingTop: SPACING.xs },
+  bar: { marginHorizontal: 2, borderWidth: 1, borderRadius: RADII.tag },
+  ring: {
+    position: 'absolute',
+    top: -5,
+    right: -5,
+    bottom: -5,
+    left: -5,
+    borderWidth: 2.5,
+    borderColor: colors.text,
+    borderRadius: RADII.cell,
+  },
+  endLabel: { flexGrow: 1, flexBasis: 0 },
+  stepper: {
+    flex: 1,
+    minHeight: TARGET_SIZES.row,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.control,
+    backgroundColor: colors.primaryContainer,
+  },
+}));

@@ -1,0 +1,109 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStyleHook, useTheme } from '../theme/theme';
+import { RADII, SPACING } from '../theme/tokens';
+import { Button, IconButton } from './button';
+import { InlineError } from './inline-error';
+import { Row, Stack } from './stack';
+import { Text } from './text';
+
+type SheetProps = { isVisible: boolean; title: string; footer?: ReactNode; children: ReactNode; onClose(): void };
+
+/** A modal panel at the bottom of the screen, whose content scrolls. */
+export function Sheet({ isVisible, title, footer, children, onClose }: SheetProps): ReactElement | null {
+  const styles = useStyles();
+  const { isReduceMotionEnabled, isLargeText } = useTheme();
+  const insets = useSafeAreaInsets();
+  if (!isVisible) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={isReduceMotionEnabled ? 'none' : 'fade'}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top + SPACING.md }]}>
+        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+        <View aria-modal onAccessibilityEscape={onClose} style={[styles.panel, { paddingBottom: insets.bottom }]}>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <Row justify="space-between" align="flex-start" style={styles.header}>
+              <Text variant="title3" maximumScale={1.5} style={styles.title}>
+                {title}
+              </Text>
+              <IconButton icon={X} accessibilityLabel="Close" onPress={onClose} />
+            </Row>
+            {children}
+            {isLargeText && footer}
+          </ScrollView>
+          {footer && !isLargeText ? <Stack style={styles.footer}>{footer}</Stack> : null}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+type ConfirmDialogProps = {
+  isVisible: boolean;
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  isBusy?: boolean;
+  error?: string | null;
+  onConfirm(): unknown;
+  onCancel(): void;
+};
+
+export function ConfirmDialog({
+  isVisible,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  isDestructive,
+  isBusy,
+  error,
+  onConfirm,
+  onCancel,
+}: ConfirmDialogProps): ReactElement {
+  return (
+    <Sheet
+      isVisible={isVisible}
+      title={title}
+      onClose={onCancel}
+      footer={
+        <>
+          <InlineError message={error} />
+          <Button
+            variant={isDestructive ? 'danger' : 'primary'}
+            label={confirmLabel}
+            isBusy={isBusy}
+            onPress={onConfirm}
+          />
+          <Button variant="secondary" label={cancelLabel} onPress={onCancel} />
+        </>
+      }
+    >
+      <Text color="textSecondary">{message}</Text>
+    </Sheet>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  panel: {
+    flexShrink: 1,
+    overflow: 'hidden',
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    backgroundColor: colors.background,
+  },
+  content: { gap: SPACING.md, padding: SPACING.xl },
+  header: { marginRight: -SPACING.sm },
+  title: { paddingTop: SPACING.sm },
+  footer: { paddingHorizontal: SPACING.xl, paddingBottom: SPACING.md },
+}));

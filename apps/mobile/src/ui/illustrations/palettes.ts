@@ -1,0 +1,5 @@
+import palettes from './palette.json';
+
+export const PALETTES = palettes;
+
+export type DrawingProps = { palette: typeof palettes.light };
