@@ -6,7 +6,7 @@ export function computeMeanOrNull(values: number[]): number | null {
 
 /**
  * Returns the mean of `laterValues` minus the mean of `earlierValues`, or null if either is empty. For integers the
- * only rounding is the final division, so thresholds and ties are exact; 14/3 - 8/3 in floating point is not 2.
+ * only rounding is the final division, so thresholds and ties are exact; 11/3 - 5/3 in floating point is below 2.
  */
 export function computeMeanChange(earlierValues: number[], laterValues: number[]): number | null {
   const denominator = earlierValues.length * laterValues.length;
