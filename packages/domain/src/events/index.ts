@@ -1,1 +1,2 @@
 export * from './logged-event';
+export * from './relapse-checklist';

@@ -1,2 +1,10 @@
+export * from './html/provider-report-html';
+export { REPORT_MARGIN_POINTS } from './html/styles';
+export * from './provider-report';
+export type { EventMarker, ReportEvent, SurveyFinding } from './provider-report-events';
+export { HIGH_SCORE_THRESHOLD, type LargestChange, type MeasureRow } from './provider-report-measures';
+export type { TaskRow } from './provider-report-tasks';
+export * from './report-format';
 export * from './report-range';
+export * from './sparkline';
 export * from './weekly-report';
