@@ -33,3 +33,19 @@ export type Platform = {
   pickers: DateTimePickers;
   splashScreen: SplashScreen;
 };
+
+/** The services that the data layer uses. */
+export type DataPlatform = Pick<
+  Platform,
+  | 'apiUrl'
+  | 'fetch'
+  | 'clock'
+  | 'random'
+  | 'databaseFiles'
+  | 'secureStore'
+  | 'network'
+  | 'lifecycle'
+  | 'notifications'
+  | 'files'
+  | 'device'
+>;
