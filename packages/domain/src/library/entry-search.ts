@@ -1,0 +1,80 @@
+import { LIBRARY_CONTENT_TYPES, type LibraryEntry } from './library-entry';
+import type { LibraryQuery, QueryClause } from './query-interpretation';
+import { splitWords, stemWord } from './words';
+
+/** The points that an entry earns within its content type. The server's SQL adds up the same points. */
+export const RANKING_POINTS = {
+  topic: 3,
+  /** For a topic that an import took from the title, where the study team's file named none. */
+  assignedTopic: 1.5,
+  clauseInTitle: 1.5,
+  clauseInSummary: 0.25,
+  /** For a title that satisfies every clause of a query with several. */
+  wholeQueryInTitle: 2.5,
+} as const;
+
+type IndexedText = { words: string[]; stems: Set<string> };
+export type IndexedEntry = { entry: LibraryEntry; title: IndexedText; summary: IndexedText };
+
+function indexText(text: string): IndexedText {
+  const words = splitWords(text);
+  return { words, stems: new Set(words.map(stemWord)) };
+}
+
+export function indexEntry(entry: LibraryEntry): IndexedEntry {
+  return { entry, title: indexText(entry.title), summary: indexText(entry.summary) };
+}
+
+export function countEntryWords(entries: IndexedEntry[]): Map<string, number> {
+  const wordCounts = new Map<string, number>();
+  for (const word of entries.flatMap(({ title, summary }) => [...title.words, ...summary.words])) {
+    wordCounts.set(word, (wordCounts.get(word) ?? 0) + 1);
+  }
+  return wordCounts;
+}
+
+function compileClause({ alternatives, prefix }: QueryClause): (text: IndexedText) => boolean {
+  const stemLists = alternatives.map((words) => words.map(stemWord));
+  return (text) =>
+    stemLists.some((stems) => stems.every((stem) => text.stems.has(stem))) ||
+    (prefix !== undefined && text.words.some((word) => word.startsWith(prefix)));
+}
+
+const sumPoints = (points: number[]): number => points.reduce((total, value) => total + value, 0);
+
+/**
+ * Searches `entries` in memory. An entry matches if it satisfies every clause, or is a guide on one of the query's
+ * topics; if none does, one clause is enough. Ties keep the order of `entries`.
+ */
+export function searchEntries(entries: IndexedEntry[], query: LibraryQuery): LibraryEntry[] {
+  const clauseTests = query.clauses.map(compileClause);
+  const candidates = entries.map(({ entry, title, summary }) => {
+    const hits = clauseTests.map((test) => ({ isInTitle: test(title), isInSummary: test(summary) }));
+    const topicWeights = query.topicWeights.filter(({ topic }) => entry.topics.includes(topic));
+    const hitCount = hits.filter(({ isInTitle, isInSummary }) => isInTitle || isInSummary).length;
+    const score = sumPoints([
+      ...topicWeights.map(({ weight }) => weight * RANKING_POINTS.topic),
+      ...hits.map(({ isInTitle }) => (isInTitle ? RANKING_POINTS.clauseInTitle : 0)),
+      ...hits.map(({ isInSummary }) => (isInSummary ? RANKING_POINTS.clauseInSummary : 0)),
+      hits.length > 1 && hits.every(({ isInTitle }) => isInTitle) ? RANKING_POINTS.wholeQueryInTitle : 0,
+    ]);
+    const isTopicGuide = entry.contentType === 'guide' && topicWeights.length > 0;
+    const isFullMatch = isTopicGuide || (hitCount > 0 && hitCount === hits.length);
+    return { entry, score, hitCount, isFullMatch, typeIndex: LIBRARY_CONTENT_TYPES.indexOf(entry.contentType) };
+  });
+  const fullMatches = candidates.filter(({ isFullMatch }) => isFullMatch);
+  return (fullMatches.length > 0 ? fullMatches : candidates.filter(({ hitCount }) => hitCount > 0))
+    .sort((first, second) => first.typeIndex - second.typeIndex || second.score - first.score)
+    .map(({ entry }) => entry);
+}
+
+/** Returns the entries on `topic`: guides first, and within a type those whose main topic it is. */
+export function listTopicEntries(entries: LibraryEntry[], topic: string): LibraryEntry[] {
+  const getTypeIndex = (entry: LibraryEntry): number => LIBRARY_CONTENT_TYPES.indexOf(entry.contentType);
+  return entries
+    .filter((entry) => entry.topics.includes(topic))
+    .sort(
+      (first, second) =>
+        getTypeIndex(first) - getTypeIndex(second) || first.topics.indexOf(topic) - second.topics.indexOf(topic),
+    );
+}

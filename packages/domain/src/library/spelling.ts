@@ -1,0 +1,85 @@
+import type { VocabularyIndex } from './vocabulary';
+
+const MINIMUM_CORRECTED_LENGTH = 4;
+const MINIMUM_COMPLETED_LENGTH = 2;
+const MINIMUM_COMPOUND_PART_LENGTH = 3;
+const MINIMUM_LENGTH_FOR_TWO_EDITS = 6;
+
+export type SpellChecker = {
+  isKnownWord(word: string): boolean;
+  /** Returns the most likely word that starts with `prefix`. */
+  completeWord(prefix: string): string | undefined;
+  /** Returns the most likely intended word, or two words for "brainfog", or `word` itself if none is close. */
+  correctWord(word: string): string[];
+};
+
+/** Optimal string alignment distance: insertions, deletions, substitutions and swaps of neighbors. */
+function computeEditDistance(first: string, second: string): number {
+  let secondLastRow: number[] = [];
+  let lastRow = Array.from({ length: second.length + 1 }, (_value, index) => index);
+  for (let row = 1; row <= first.length; row++) {
+    const currentRow = [row];
+    for (let column = 1; column <= second.length; column++) {
+      const isSwap = row > 1 && first[row - 1] === second[column - 2] && first[row - 2] === second[column - 1];
+      currentRow[column] = Math.min(
+        lastRow[column]! + 1,
+        currentRow[column - 1]! + 1,
+        lastRow[column - 1]! + (first[row - 1] === second[column - 1] ? 0 : 1),
+        isSwap ? secondLastRow[column - 2]! + 1 : Infinity,
+      );
+    }
+    [secondLastRow, lastRow] = [lastRow, currentRow];
+  }
+  return lastRow[second.length]!;
+}
+
+function sortByFrequency(wordCounts: Iterable<[string, number]>): string[] {
+  return [...wordCounts].sort((first, second) => second[1] - first[1]).map(([word]) => word);
+}
+
+/** A word of the vocabulary is preferred to a word of the entries, and a frequent word to a rare one. */
+export function createSpellChecker(vocabulary: VocabularyIndex, entryWordCounts: Map<string, number>): SpellChecker {
+  const vocabularyWords = sortByFrequency(vocabulary.wordCounts);
+  const entryWordsByInitial = new Map<string, string[]>();
+  for (const word of sortByFrequency(entryWordCounts)) {
+    const words = entryWordsByInitial.get(word.charAt(0)) ?? [];
+    words.push(word);
+    entryWordsByInitial.set(word.charAt(0), words);
+  }
+  const listCandidates = (word: string): string[] =>
+    vocabularyWords.concat(entryWordsByInitial.get(word.charAt(0)) ?? []);
+
+  function findWordAtDistance(word: string, distance: number): string | undefined {
+    return listCandidates(word).find(
+      (candidate) =>
+        Math.abs(candidate.length - word.length) <= distance &&
+        (distance === 1 || candidate[0] === word[0]) &&
+        computeEditDistance(word, candidate) === distance,
+    );
+  }
+
+  function splitCompound(word: string): string[] | undefined {
+    for (let index = MINIMUM_COMPOUND_PART_LENGTH; index <= word.length - MINIMUM_COMPOUND_PART_LENGTH; index++) {
+      const parts = [word.slice(0, index), word.slice(index)];
+      if (parts.every((part) => vocabulary.wordCounts.has(part))) return parts;
+    }
+    return undefined;
+  }
+
+  return {
+    isKnownWord: (word) => entryWordCounts.has(word) || vocabulary.knownKeys.has(vocabulary.getKey(word)),
+    completeWord: (prefix) =>
+      prefix.length < MINIMUM_COMPLETED_LENGTH
+        ? undefined
+        : listCandidates(prefix).find(
+            (candidate) => candidate.startsWith(prefix) && !vocabulary.stopKeys.has(vocabulary.getKey(candidate)),
+          ),
+    correctWord(word) {
+      if (word.length < MINIMUM_CORRECTED_LENGTH || /\d/.test(word)) return [word];
+      const closeWord = findWordAtDistance(word, 1);
+      if (closeWord) return [closeWord];
+      if (word.length < MINIMUM_LENGTH_FOR_TWO_EDITS) return [word];
+      return splitCompound(word) ?? [findWordAtDistance(word, 2) ?? word];
+    },
+  };
+}
