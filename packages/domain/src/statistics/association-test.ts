@@ -1,9 +1,11 @@
+import { computeMean } from '../descriptive-statistics';
+import { computeEffectiveSampleSize } from './effective-sample-size';
 import { type DaySeries, pairSeries } from './day-series';
-import { computeInnovations, estimateAutocorrelation, removeTrend } from './prewhitening';
+import { estimateAutocorrelation, removeTrend, whitenSeries } from './prewhitening';
 import { computeDotProduct, standardizeValues } from './vectors';
 
-/** What remains of a series without its trend, and how much of that carries over to the next day. */
-export type SeriesModel = { residuals: DaySeries; autocorrelation: number };
+/** `residuals` are the series without its trend, and `autocorrelation` is theirs. `skewness` is the series' own. */
+export type SeriesModel = { residuals: DaySeries; autocorrelation: number; skewness: number };
 
 export type AssociationTest = { sign: number; pValue: number };
 
@@ -12,14 +14,18 @@ const RESIDUAL_LAG_COUNT = 5;
 const FITTED_PARAMETER_COUNT = 4;
 const MAXIMUM_R_SQUARED = 1 - 1e-12;
 
+function computeSkewness(values: number[]): number {
+  return computeMean(standardizeValues(values).map((value) => value * value * value));
+}
+
 export function fitSeriesModel(series: DaySeries): SeriesModel {
   const residuals = removeTrend(series);
-  return { residuals, autocorrelation: estimateAutocorrelation(residuals) };
+  return { residuals, autocorrelation: estimateAutocorrelation(residuals), skewness: computeSkewness(series.values) };
 }
 
 /** Returns standardized innovations, limited to `WINSORIZING_LIMIT` so that one extreme day cannot decide a test. */
 function computeScores(residuals: DaySeries, autocorrelation: number): number[] {
-  const innovations = standardizeValues(computeInnovations(residuals, autocorrelation));
+  const innovations = standardizeValues(whitenSeries(residuals, autocorrelation).innovations);
   return standardizeValues(
     innovations.map((value) => Math.max(-WINSORIZING_LIMIT, Math.min(WINSORIZING_LIMIT, value))),
   );
@@ -33,10 +39,6 @@ function computeVarianceInflation(firstScores: number[], secondScores: number[])
       computeDotProduct(firstScores.slice(lag), firstScores) * computeDotProduct(secondScores.slice(lag), secondScores);
   }
   return Math.max(1, 1 + (2 * productSum) / firstScores.length ** 2);
-}
-
-function computeSkewness(scores: number[]): number {
-  return scores.reduce((sum, score) => sum + score * score * score, 0) / scores.length;
 }
 
 /** Returns the normal deviate with the tail area of `z` in a gamma distribution of `skewness` (Wilson-Hilferty). */
@@ -63,7 +65,8 @@ export function testAssociation(first: SeriesModel, second: SeriesModel): Associ
   const sampleSize = dayNumbers.length / computeVarianceInflation(firstScores, secondScores);
   const degreesOfFreedom = Math.max(0, sampleSize - FITTED_PARAMETER_COUNT);
   const z = Math.sqrt(-degreesOfFreedom * Math.log(1 - Math.min(r * r, MAXIMUM_R_SQUARED)));
-  // Two series of rare peaks coincide by chance far more often than normal theory predicts.
-  const skewness = (Math.sign(r) * computeSkewness(firstScores) * computeSkewness(secondScores)) / Math.sqrt(sampleSize);
+  // Two series of rare episodes coincide by chance far more often than normal theory predicts: r is skewed.
+  const independentDayCount = computeEffectiveSampleSize(sampleSize, first.autocorrelation * second.autocorrelation);
+  const skewness = (Math.sign(r) * first.skewness * second.skewness) / Math.sqrt(independentDayCount);
   return { sign: Math.sign(r), pValue: computeNormalPValue(correctForSkewness(z, skewness)) };
 }

@@ -1,5 +1,6 @@
 import type { DailyValue } from '../local-date';
 import { type PairedSeries, pairSeries, toDaySeries } from './day-series';
+import { computeEffectiveSampleSize } from './effective-sample-size';
 import { computePearsonR, isConstant } from './vectors';
 
 export const MINIMUM_SHARED_DAY_COUNT = 10;
@@ -26,12 +27,8 @@ function computeLagOneAutocorrelation(dayNumbers: number[], values: number[]): n
   return isDefined ? computePearsonR(earlierValues, laterValues) : 0;
 }
 
-function computeEffectiveSampleSize({ dayNumbers, firstValues, secondValues }: PairedSeries): number {
-  const product = Math.max(
-    0,
-    computeLagOneAutocorrelation(dayNumbers, firstValues) * computeLagOneAutocorrelation(dayNumbers, secondValues),
-  );
-  return (dayNumbers.length * (1 - product)) / (1 + product);
+function computeAutocorrelationProduct({ dayNumbers, firstValues, secondValues }: PairedSeries): number {
+  return computeLagOneAutocorrelation(dayNumbers, firstValues) * computeLagOneAutocorrelation(dayNumbers, secondValues);
 }
 
 function computeFisherInterval(r: number, sampleSize: number): [number, number] {
@@ -49,8 +46,8 @@ export function computeCorrelation(firstSeries: DailyValue[], secondSeries: Dail
     return { status: 'constantSeries', sharedDayCount };
   }
   const r = computePearsonR(paired.firstValues, paired.secondValues);
-  const confidenceInterval = computeFisherInterval(r, computeEffectiveSampleSize(paired));
-  return { status: 'ready', sharedDayCount, r, confidenceInterval };
+  const sampleSize = computeEffectiveSampleSize(sharedDayCount, computeAutocorrelationProduct(paired));
+  return { status: 'ready', sharedDayCount, r, confidenceInterval: computeFisherInterval(r, sampleSize) };
 }
 
 export function isZeroExcluded({ confidenceInterval: [lowerBound, upperBound] }: ReadyCorrelation): boolean {

@@ -17,7 +17,10 @@ export function computeGroupContrast(
   metricValues: DailyValue[],
   thresholdStep: number,
 ): GroupContrast | null {
-  const { firstValues: scores, secondValues: levels } = pairSeries(toDaySeries(symptomValues), toDaySeries(metricValues));
+  const { firstValues: scores, secondValues: levels } = pairSeries(
+    toDaySeries(symptomValues),
+    toDaySeries(metricValues),
+  );
   const nearestMultiple = Math.round(computeMedian(levels) / thresholdStep) * thresholdStep;
   const threshold = [nearestMultiple, nearestMultiple + thresholdStep, nearestMultiple - thresholdStep].find(
     (candidate) => levels.some((level) => level < candidate) && levels.some((level) => level >= candidate),

@@ -8,7 +8,7 @@ import { selectDiscoveries } from './false-discovery-rate';
 export const INSIGHT_DAY_COUNT = 90;
 
 /** Below the 5% target, because p-values of short, discrete series are approximate. */
-const FALSE_DISCOVERY_RATE = 0.03;
+const FALSE_DISCOVERY_RATE = 0.02;
 
 /** A series is tested only if this many shared days lie on each side of its mean. */
 const MINIMUM_GROUP_DAY_COUNT = 3;
@@ -66,7 +66,8 @@ export function findInsights(metrics: MetricSeries[]): Insight[] {
     .flatMap(({ symptom, metric, sign }) => {
       // An insight opens its chart, which must not contradict it.
       const correlation = computeCorrelation(symptom.values, metric.values);
-      if (correlation.status !== 'ready' || !isZeroExcluded(correlation) || Math.sign(correlation.r) !== sign) return [];
+      if (correlation.status !== 'ready' || !isZeroExcluded(correlation) || Math.sign(correlation.r) !== sign)
+        return [];
       const { r, sharedDayCount } = correlation;
       return [{ symptomKey: symptom.key, metricKey: metric.key, r, sharedDayCount }];
     })

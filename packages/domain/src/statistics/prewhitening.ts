@@ -18,26 +18,26 @@ export function removeTrend({ dayNumbers, values }: DaySeries): DaySeries {
   };
 }
 
-/** Returns the expected share of the previous value in each value. It decays over a gap, and is 0 for the first. */
-function computeCarryOvers(dayNumbers: number[], autocorrelation: number): number[] {
-  return dayNumbers.map((day, index) => (index === 0 ? 0 : autocorrelation ** (day - dayNumbers[index - 1]!)));
-}
-
-/** Returns the innovations of a zero-mean AR(1) series, scaled to equal variance whatever gap precedes them. */
-export function computeInnovations({ dayNumbers, values }: DaySeries, autocorrelation: number): number[] {
-  return computeCarryOvers(dayNumbers, autocorrelation).map(
-    (carryOver, index) =>
-      (values[index]! - carryOver * (values[index - 1] ?? 0)) / Math.sqrt(1 - carryOver * carryOver),
-  );
+/** Returns the innovations of a zero-mean AR(1) series, and the determinant of its correlation matrix. */
+export function whitenSeries(
+  { dayNumbers, values }: DaySeries,
+  autocorrelation: number,
+): { innovations: number[]; determinant: number } {
+  const innovations = values.slice(0, 1);
+  let determinant = 1;
+  for (let index = 1; index < values.length; index += 1) {
+    // The previous value's share decays over a gap, and the innovation's variance grows.
+    const carryOver = autocorrelation ** (dayNumbers[index]! - dayNumbers[index - 1]!);
+    const variance = 1 - carryOver * carryOver;
+    innovations.push((values[index]! - carryOver * values[index - 1]!) / Math.sqrt(variance));
+    determinant *= variance;
+  }
+  return { innovations, determinant };
 }
 
 function computeDeviance(series: DaySeries, autocorrelation: number): number {
-  const innovations = computeInnovations(series, autocorrelation);
-  const logDeterminant = computeCarryOvers(series.dayNumbers, autocorrelation).reduce(
-    (sum, carryOver) => sum + Math.log(1 - carryOver * carryOver),
-    0,
-  );
-  return innovations.length * Math.log(computeDotProduct(innovations, innovations)) + logDeterminant;
+  const { innovations, determinant } = whitenSeries(series, autocorrelation);
+  return innovations.length * Math.log(computeDotProduct(innovations, innovations)) + Math.log(determinant);
 }
 
 /** Returns the maximum-likelihood daily autocorrelation of a zero-mean series. No two days need be consecutive. */

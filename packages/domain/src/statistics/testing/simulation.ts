@@ -75,7 +75,8 @@ export function simulateParticipant(scenario: Scenario, seed: number): MetricSer
   const otherMetrics = latentMetrics.map((latentValues, index) =>
     buildMetric(`metric${index}`, index >= 1 && index <= FACTOR_COUNT ? 'dailyFactor' : 'health', latentValues),
   );
-  if (scenario.hasWeeklyTask) otherMetrics.splice(-1, 1, { key: 'task', kind: 'task', values: drawWeeklyTask(random, dates) });
+  if (scenario.hasWeeklyTask)
+    otherMetrics.splice(-1, 1, { key: 'task', kind: 'task', values: drawWeeklyTask(random, dates) });
   return [...symptoms, ...otherMetrics];
 }
 
