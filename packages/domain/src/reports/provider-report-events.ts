@@ -1,7 +1,7 @@
 import { describeRelapseChecklist, EVENT_KIND_LABELS, EVENT_KINDS, type LoggedEvent } from '../events';
 import { addDays, countDaysBetween, type DateRange, type LocalDate } from '../local-date';
 import type { SurveyAnswers } from '../survey';
-import { formatDayCount, formatMonthDay, formatReportDate } from './report-format';
+import { formatDayCount, formatReportMonthDay, formatReportDate } from './report-format';
 import { countRangeDays } from './report-range';
 import { getDayPosition } from './sparkline';
 
@@ -77,7 +77,9 @@ function formatDateRuns(dates: LocalDate[]): string | null {
     if (lastRun && addDays(lastRun.to, 1) === date) lastRun.to = date;
     else runs.push({ from: date, to: date });
   }
-  const texts = runs.map(({ from, to }) => formatMonthDay(from) + (from === to ? '' : ` to ${formatMonthDay(to)}`));
+  const texts = runs.map(
+    ({ from, to }) => formatReportMonthDay(from) + (from === to ? '' : ` to ${formatReportMonthDay(to)}`),
+  );
   return texts.join(', ') || null;
 }
 

@@ -2,10 +2,9 @@ import type { DailyValue, LocalDate } from '../local-date';
 import { MAXIMUM_SLIDER_VALUE, type MetricLabel } from '../survey';
 import { computeMeanChange, computeMeanOrNull } from './mean-change';
 import { formatReportChange, formatReportNumber } from './report-format';
-import { buildSparkline, type Sparkline } from './sparkline';
+import { buildSparkline, HIGH_SCORE_THRESHOLD, type Sparkline } from './sparkline';
 import type { ScoredSurvey } from './weekly-report';
 
-export const HIGH_SCORE_THRESHOLD = 7;
 const MAXIMUM_LARGEST_CHANGE_COUNT = 3;
 const MINIMUM_LARGEST_CHANGE = 1;
 const MINIMUM_THIRD_ANSWER_COUNT = 3;

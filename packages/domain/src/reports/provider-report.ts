@@ -4,7 +4,6 @@ import type { HasMs, MetricLabel, SurveyAnswers } from '../survey';
 import { listSurveyFindings, summarizeEvents, type EventSummary, type SurveyFinding } from './provider-report-events';
 import {
   countThirdDays,
-  HIGH_SCORE_THRESHOLD,
   summarizeHealth,
   summarizeSymptoms,
   type HealthSeries,
@@ -14,6 +13,7 @@ import {
 import { summarizeTasks, TASK_SAMPLE_SIZE, type ReportTaskResult, type TaskRow } from './provider-report-tasks';
 import { formatDayCount, formatReportDate } from './report-format';
 import { findReportRangeError } from './report-range';
+import { HIGH_SCORE_THRESHOLD } from './sparkline';
 import type { ScoredSurvey } from './weekly-report';
 
 const MS_TYPE_NAMES = {

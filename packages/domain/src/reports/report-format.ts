@@ -5,12 +5,12 @@ const MONTH_DAY_FORMAT = new Intl.DateTimeFormat('en-US', { month: 'short', day:
 /** Shown in place of a value that has no data. */
 export const MISSING_VALUE_TEXT = '–';
 
-export function formatMonthDay(date: LocalDate): string {
+export function formatReportMonthDay(date: LocalDate): string {
   return MONTH_DAY_FORMAT.format(new Date(date));
 }
 
 export function formatReportDate(date: LocalDate): string {
-  return `${formatMonthDay(date)}, ${date.slice(0, 4)}`;
+  return `${formatReportMonthDay(date)}, ${date.slice(0, 4)}`;
 }
 
 export function formatReportNumber(value: number | null, fractionDigitCount: number): string {

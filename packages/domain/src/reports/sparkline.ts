@@ -1,3 +1,6 @@
+import { MAXIMUM_SLIDER_VALUE } from '../survey';
+
+export const HIGH_SCORE_THRESHOLD = 7;
 export const SPARKLINE_WIDTH = 1000;
 export const SPARKLINE_HEIGHT = 100;
 
@@ -9,8 +12,16 @@ export function getDayPosition(dayIndex: number, dayCount: number): number {
   return (dayIndex + 0.5) / dayCount;
 }
 
-export function getSparklineY(value: number, maximum: number): number {
+function getSparklineY(value: number, maximum: number): number {
   return Math.round(SPARKLINE_HEIGHT * (1 - value / maximum));
+}
+
+/** The horizontal line at `HIGH_SCORE_THRESHOLD` on a symptom's chart. */
+export const HIGH_SCORE_PATH = `M0 ${getSparklineY(HIGH_SCORE_THRESHOLD, MAXIMUM_SLIDER_VALUE)}H${SPARKLINE_WIDTH}`;
+
+/** Returns a vertical line at each position. The lines overshoot the view box, to join those of adjacent charts. */
+export function buildMarkerPath(markers: { position: number }[]): string {
+  return markers.map(({ position }) => `M${Math.round(position * SPARKLINE_WIDTH)} -15V115`).join('');
 }
 
 /** `values` has one entry per day. A null entry breaks the line, and a value between two gaps is drawn as a dot. */

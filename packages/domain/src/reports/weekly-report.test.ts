@@ -104,7 +104,7 @@ describe('buildWeeklyReport', () => {
 describe('summarizeSymptomWeeks', () => {
   it('returns seven days, with null for a day without an answer', () => {
     const [week] = summarizeSymptomWeeks(buildInput({ pain: [0, null, 6] }));
-    expect(week.days.map((day) => day.value)).toEqual([0, null, 6, null, null, null, null]);
+    expect(week.days.map((day) => day.score)).toEqual([0, null, 6, null, null, null, null]);
   });
 
   it('counts the answers behind both means', () => {

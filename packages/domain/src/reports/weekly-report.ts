@@ -23,7 +23,7 @@ export type WeeklyReport = { status: 'insufficientData' | 'ready'; surveyCount: 
 
 export type SymptomWeek = SymptomMean & {
   /** Monday to Sunday; null on a day without an answer. */
-  days: { date: LocalDate; value: number | null }[];
+  days: { date: LocalDate; score: number | null }[];
   answerCount: number;
   priorMeanScore: number | null;
   priorAnswerCount: number;
@@ -57,7 +57,7 @@ export function summarizeSymptomWeeks({ weekStart, surveys }: WeeklyReportInput)
       symptomKey,
       meanScore: computeMean(scores),
       change: computeMeanChange(priorScores, scores),
-      days: dates.map((date) => ({ date, value: scoresByDate.get(date)?.[symptomKey] ?? null })),
+      days: dates.map((date) => ({ date, score: scoresByDate.get(date)?.[symptomKey] ?? null })),
       answerCount: scores.length,
       priorMeanScore: computeMeanOrNull(priorScores),
       priorAnswerCount: priorScores.length,

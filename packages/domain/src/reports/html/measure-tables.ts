@@ -1,14 +1,18 @@
-import { MAXIMUM_SLIDER_VALUE } from '../../survey';
 import { PROVIDER_REPORT_TEXT, type ProviderReport } from '../provider-report';
 import type { EventMarker } from '../provider-report-events';
-import { HIGH_SCORE_THRESHOLD, type LargestChange, type MeasureRow } from '../provider-report-measures';
+import type { LargestChange, MeasureRow } from '../provider-report-measures';
 import type { TaskRow } from '../provider-report-tasks';
-import { getSparklineY, SPARKLINE_HEIGHT, SPARKLINE_WIDTH } from '../sparkline';
+import {
+  buildMarkerPath,
+  HIGH_SCORE_PATH,
+  HIGH_SCORE_THRESHOLD,
+  SPARKLINE_HEIGHT,
+  SPARKLINE_WIDTH,
+} from '../sparkline';
 import { html, type Markup } from './markup';
 
 const MEASURE_COLUMN_PERCENTAGES = [18, 6.5, 10.5, 7, 7, 8, 40, 3];
 const MEASURE_COLUMNS = MEASURE_COLUMN_PERCENTAGES.map((width) => html`<col style="width: ${width}%" />`);
-const THRESHOLD_PATH = `M0 ${getSparklineY(HIGH_SCORE_THRESHOLD, MAXIMUM_SLIDER_VALUE)}H${SPARKLINE_WIDTH}`;
 
 export function renderHeading(title: string, caption: string | null = null): Markup {
   return html`<div class="heading">
@@ -36,7 +40,6 @@ export function renderLargestChanges({ symptoms, captions }: ProviderReport): Ma
 }
 
 function renderMeasureRow(row: MeasureRow, markers: EventMarker[]): Markup {
-  const markerPath = markers.map(({ position }) => `M${Math.round(position * SPARKLINE_WIDTH)} -15V115`).join('');
   return html`<tr>
     <th>${row.label} <span class="muted">${row.unit}</span></th>
     ${[row.mean, row.highDays, row.firstThird, row.lastThird].map((value) => html`<td>${value}</td>`)}
@@ -44,8 +47,8 @@ function renderMeasureRow(row: MeasureRow, markers: EventMarker[]): Markup {
     <td class="chart">
       <svg viewBox="0 0 ${SPARKLINE_WIDTH} ${SPARKLINE_HEIGHT}" preserveAspectRatio="none">
         <path class="area" d="${row.sparkline.areaPath}" />
-        ${row.highDays !== null && html`<path class="threshold" d="${THRESHOLD_PATH}" />`}
-        <path class="marker" d="${markerPath}" />
+        ${row.highDays !== null && html`<path class="threshold" d="${HIGH_SCORE_PATH}" />`}
+        <path class="marker" d="${buildMarkerPath(markers)}" />
         <path class="line" d="${row.sparkline.linePath}" />
       </svg>
     </td>
