@@ -1,6 +1,8 @@
 import { z } from 'zod';
+import { codeSchema, currentPasswordSchema, emailSchema, newPasswordSchema } from './auth';
 import { consentRecordSchema } from './consent';
 import { idSchema, localDateSchema, timestampSchema } from './primitives';
+import { recordEnvelopeSchema } from './records';
 
 /** Response of `GET /account`. Profile fields travel as `profileField` records. */
 export const accountSchema = z.object({
@@ -23,3 +25,35 @@ export const accountSchema = z.object({
   contentRevision: z.string(),
 });
 export type Account = z.infer<typeof accountSchema>;
+
+export const challengeAnswerSchema = z.object({ challengeId: idSchema, code: codeSchema });
+export type ChallengeAnswer = z.infer<typeof challengeAnswerSchema>;
+
+/** The current password, or the answer to a challenge from `POST /account/reauthentication-code`. */
+export const reauthenticationSchema = z.union(
+  [z.object({ password: currentPasswordSchema }), challengeAnswerSchema],
+  'must be { password } or { challengeId, code }',
+);
+export type Reauthentication = z.infer<typeof reauthenticationSchema>;
+
+/** Body of `POST /account/password`, which sets or changes the password and signs out other phones. */
+export const passwordChangeRequestSchema = z.object({
+  reauthentication: reauthenticationSchema,
+  newPassword: newPasswordSchema,
+});
+
+/** Body of `POST /account/email/request`. The code goes to `newEmail` and is answered at `POST /account/email/verify`. */
+export const emailChangeRequestSchema = z.object({ reauthentication: reauthenticationSchema, newEmail: emailSchema });
+
+export const emailChangeResponseSchema = z.object({ email: z.string() });
+
+/** Body of `POST /account/deletion`. */
+export const accountDeletionRequestSchema = z.object({ reauthentication: reauthenticationSchema });
+
+/** Response of `GET /account/export`. `records` are those of `GET /sync`, in order of arrival. */
+export const accountExportSchema = z.object({
+  exportedAt: timestampSchema,
+  account: accountSchema.omit({ reconsentStudyIds: true, contentRevision: true }),
+  records: z.array(recordEnvelopeSchema),
+});
+export type AccountExport = z.infer<typeof accountExportSchema>;

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { idSchema, timestampSchema } from './primitives';
 
 export const MAXIMUM_WITHDRAWAL_RECORD_COUNT = 20_000;
+export const MAXIMUM_WITHDRAWAL_BYTE_COUNT = 64 * 1024 * 1024;
 
 /**
  * Body of `POST /withdrawal`, which accepts an expired session token.
@@ -14,4 +15,5 @@ export const withdrawalRequestSchema = z.object({
 });
 export type WithdrawalRequest = z.infer<typeof withdrawalRequestSchema>;
 
+/** Response of `POST /withdrawal`, and of `POST /consents/{consentId}/leave`, which leaves a sub-study. */
 export const withdrawalResponseSchema = z.object({ withdrawnAt: timestampSchema });
