@@ -85,7 +85,7 @@ export const surveyRecordTypes = {
   surveyResponse: defineRecordType({
     payloadSchema: surveyResponseSchema,
     isMutable: false,
-    getKey: getSurveyResponseKey,
+    getKey: (response) => getSurveyResponseKey(response),
     getDate: (response) => response.date,
   }),
   feedback: defineRecordType({ payloadSchema: feedbackSchema, isMutable: false, getDate: (feedback) => feedback.date }),

@@ -2,6 +2,7 @@ import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import Cursor from 'pg-cursor';
 import type { Logger } from '../logger';
+import { enablePreparedStatements } from './prepared-statement';
 import type { Tables } from './tables';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
@@ -11,12 +12,12 @@ export type Queryable = Kysely<Tables>;
 
 /** Names are camelCase in TypeScript and snake_case in SQL. Keys inside JSON values are left as they are. */
 export class Database extends Kysely<Tables> {
-  /** For libraries that take a pool, and for named prepared statements, which Kysely cannot send. */
+  /** For libraries that take a pool. */
   readonly pool: pg.Pool;
 
   constructor(pool: pg.Pool) {
     super({
-      dialect: new PostgresDialect({ pool, cursor: Cursor }),
+      dialect: new PostgresDialect({ pool: enablePreparedStatements(pool), cursor: Cursor }),
       plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
     });
     this.pool = pool;

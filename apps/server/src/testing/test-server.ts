@@ -6,6 +6,7 @@ import { parseConfig } from '../config';
 import { createApp, type App } from '../create-app';
 import { createDatabase } from '../database/database';
 import { migrateDatabase } from '../database/migrate';
+import { publishContent } from '../features/content';
 import { createFileStore } from '../file-store/create-file-store';
 import { listen, type Listener } from '../http/listen';
 import { runDueJobs } from '../jobs/worker';
@@ -71,6 +72,8 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
 
   try {
     await migrateDatabase(database);
+    const publication = { directory: path.resolve('study-content'), publishedAt: clock.now(), allowUnapproved: true };
+    await database.transaction().execute((transaction) => publishContent(transaction, publication));
   } catch (error) {
     await stop();
     throw error;

@@ -1,3 +1,9 @@
 import type { Feature } from '../feature';
+import { downloadRoute, uploadRoute } from './routes';
 
-export const syncFeature: Feature = { routes: [], jobs: [] };
+export { isCoveredByConsent } from './consent-coverage';
+export { downloadRecords } from './download-records';
+export { uploadRecords } from './routes';
+export { eraseFreeText, storeRecords } from './store-records';
+
+export const syncFeature: Feature = { routes: [uploadRoute, downloadRoute], jobs: [] };

@@ -1,0 +1,4 @@
+import type { Command } from 'commander';
+import type { AdminContext } from '../command-group';
+
+export function addTaskCommands(_program: Command, _context: AdminContext): void {}

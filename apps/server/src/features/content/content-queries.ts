@@ -1,0 +1,49 @@
+import type { Announcement, ConsentDocument, StudyContent, StudyInformation } from '@daymark/contracts';
+import type { Queryable } from '../../database/database';
+
+export function getContentState(database: Queryable): Promise<{ revision: string; information: StudyInformation }> {
+  return database.selectFrom('contentState').select(['revision', 'information']).executeTakeFirstOrThrow();
+}
+
+export async function getContentRevision(database: Queryable): Promise<string> {
+  return (await database.selectFrom('contentState').select('revision').executeTakeFirstOrThrow()).revision;
+}
+
+export async function findNewestConsentDocument(
+  database: Queryable,
+  studyId: string,
+): Promise<ConsentDocument | undefined> {
+  const row = await database
+    .selectFrom('consentDocuments')
+    .select('document')
+    .where('studyId', '=', studyId)
+    .orderBy('publicationOrder', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return row?.document;
+}
+
+/** The revision is read first, so that a concurrent publish makes the phone fetch again instead of missing it. */
+export async function getStudyContent(database: Queryable): Promise<StudyContent> {
+  const state = await getContentState(database);
+  const surveys = await database
+    .selectFrom('surveyDefinitions')
+    .select('definition')
+    .orderBy('id')
+    .orderBy('version')
+    .execute();
+  const subStudies = await database.selectFrom('subStudies').selectAll().orderBy('title').execute();
+  return { ...state, surveyDefinitions: surveys.map(({ definition }) => definition), subStudies };
+}
+
+/** An announcement with a future `publishedAt` is left out until then. */
+export async function listAnnouncements(database: Queryable, now: Date): Promise<Announcement[]> {
+  const rows = await database
+    .selectFrom('announcements')
+    .selectAll()
+    .where('publishedAt', '<=', now)
+    .orderBy('publishedAt', 'desc')
+    .orderBy('id')
+    .execute();
+  return rows.map((row) => ({ ...row, publishedAt: row.publishedAt.toISOString() }));
+}

@@ -1,0 +1,3 @@
+import type { RecordHandler } from '../../records/record-handler';
+
+export const eventRecordHandlers: RecordHandler[] = [];

@@ -1,0 +1,28 @@
+import { isRecordType, RECORD_TYPES, recordEnvelopeSchema, type SyncRecord } from '@daymark/contracts';
+import { describeValidationError } from '../../http/api-error';
+import { createInvalidRecordRejection, type RecordRejection } from '../../records/record-handler';
+import { RECORD_STORES, type RecordStore } from './record-stores';
+
+export type ValidRecord = { id: string; record: SyncRecord; store: RecordStore };
+export type ParsedRecord = ValidRecord | { id: string | null; rejection: RecordRejection };
+
+const identifiedSchema = recordEnvelopeSchema.pick({ id: true });
+
+export function parseRecord(input: unknown): ParsedRecord {
+  const { data: envelope, error } = recordEnvelopeSchema.safeParse(input);
+  if (error) {
+    const id = identifiedSchema.safeParse(input).data?.id ?? null;
+    return { id, rejection: createInvalidRecordRejection(describeValidationError(error, 'record')) };
+  }
+
+  const { id, type } = envelope;
+  const store = isRecordType(type) && RECORD_STORES.get(type);
+  if (!store) return { id, rejection: createInvalidRecordRejection(`type: "${type}" is not a record type`) };
+
+  const payload = RECORD_TYPES[store.handler.type].payloadSchema.safeParse(envelope.payload);
+  if (payload.error) {
+    return { id, rejection: createInvalidRecordRejection(describeValidationError(payload.error, 'payload')) };
+  }
+  envelope.payload = payload.data;
+  return { id, record: envelope as SyncRecord, store };
+}

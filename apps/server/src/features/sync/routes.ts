@@ -1,0 +1,42 @@
+import {
+  downloadResponseSchema,
+  MAXIMUM_UPLOAD_BYTE_COUNT,
+  uploadRequestSchema,
+  uploadResponseSchema,
+  type UploadResult,
+} from '@daymark/contracts';
+import { z } from 'zod';
+import type { Database } from '../../database/database';
+import { defineRoute } from '../../http/route';
+import { getSurveyDefinitionCache } from '../content';
+import { cursorSchema, downloadRecords } from './download-records';
+import { storeRecords, type Upload } from './store-records';
+
+/** Stores `upload` in a transaction of its own. */
+export function uploadRecords(database: Database, upload: Upload): Promise<UploadResult[]> {
+  const definitionCache = getSurveyDefinitionCache(database);
+  return database.transaction().execute((transaction) => storeRecords(transaction, upload, definitionCache));
+}
+
+export const uploadRoute = defineRoute({
+  method: 'post',
+  path: '/sync',
+  summary: 'Upload records, and get a status for each',
+  access: 'participant',
+  body: uploadRequestSchema,
+  maximumBodyByteCount: MAXIMUM_UPLOAD_BYTE_COUNT,
+  response: uploadResponseSchema,
+  async handle({ session: { participantId }, body: { records } }, { database, clock }) {
+    return { results: await uploadRecords(database, { participantId, records, receivedAt: clock.now() }) };
+  },
+});
+
+export const downloadRoute = defineRoute({
+  method: 'get',
+  path: '/sync',
+  summary: "Download the participant's records in commit order",
+  access: 'participant',
+  query: z.object({ cursor: cursorSchema.optional() }),
+  response: downloadResponseSchema,
+  handle: ({ session, query }, { database }) => downloadRecords(database, session.participantId, query.cursor),
+});
