@@ -24,6 +24,7 @@ export { Text, type TextProps } from './components/text';
 export { TextField, type TextFieldProps } from './components/text-field';
 export { showToast, ToastHost } from './components/toast';
 export { Touchable } from './components/touchable';
+export { useHorizontalDrag } from './components/use-horizontal-drag';
 export * from './formatters';
 export { Hero } from './illustrations/hero';
 export { Illustration, type IllustrationName } from './illustrations/illustration';
