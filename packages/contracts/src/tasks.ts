@@ -65,7 +65,7 @@ const smallInteger = z.int().min(0).max(17);
 const taskEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('timer'), timeMs }),
   z.object({ type: z.literal('stop'), timeMs }),
-  z.object({ type: z.literal('tap'), timeMs, target: smallInteger }),
+  z.object({ type: z.literal('tap'), timeMs, target: smallInteger.nullable(), x: coordinate, y: coordinate }),
   z.object({
     type: z.literal('drag'),
     timeMs,

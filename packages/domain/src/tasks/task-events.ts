@@ -5,8 +5,11 @@ import type { Hand } from './task-result';
 /** A scheduled transition. `timeMs` is when it ran, so its delay after the scheduled time can be measured. */
 export type TimerEvent = { type: 'timer'; timeMs: number };
 
-/** A touch-down on a memory cell (0 to 8), an answer button (3 to 17) or a tapping target (0 left, 1 right). */
-export type TapEvent = { type: 'tap'; timeMs: number; target: number };
+/**
+ * A touch-down. `target` is a memory cell (0 to 8), an answer (3 to 17) or a tapping target (0 left, 1 right), and is
+ * null for a touch beside every target.
+ */
+export type TapEvent = { type: 'tap'; timeMs: number; target: number | null; x: number; y: number };
 
 export type PathPoint = [timeMs: number, x: number, y: number];
 

@@ -67,3 +67,15 @@ export function getTaskDailyValues(results: readonly TaskOutcome[], metric: Task
     first.date.localeCompare(second.date),
   );
 }
+
+const USUAL_RESULT_COUNT = { minimum: 3, maximum: 5 };
+
+export type TaskBaseline = { values: DailyValue[]; usualRange: { minimum: number; maximum: number } | null };
+
+/** Returns the last five daily values of `earlierResults`, and their range once there are three. */
+export function getTaskBaseline(earlierResults: readonly TaskOutcome[], metric: TaskMetric): TaskBaseline {
+  const values = getTaskDailyValues(earlierResults, metric).slice(-USUAL_RESULT_COUNT.maximum);
+  if (values.length < USUAL_RESULT_COUNT.minimum) return { values, usualRange: null };
+  const numbers = values.map(({ value }) => value);
+  return { values, usualRange: { minimum: Math.min(...numbers), maximum: Math.max(...numbers) } };
+}

@@ -26,3 +26,24 @@ export function simulateWalkingSample(timeMs: number, gait: Gait = TYPICAL_GAIT)
     z: z + 0.8 * gait.amplitudeG * strideWave,
   };
 }
+
+/** Models a hand-held phone with a tremor whose amplitude rises and falls. */
+export function simulateTremorSample(
+  timeMs: number,
+  tremor: { frequencyHz: number; amplitudeG: number },
+): AccelerometerSample {
+  const envelope = 1 + 0.3 * Math.sin((2 * Math.PI * timeMs) / 1700);
+  const accelerationG = tremor.amplitudeG * envelope * Math.sin((2 * Math.PI * tremor.frequencyHz * timeMs) / 1000);
+  const { x, y, z } = simulateStandingSample(timeMs);
+  return { timeMs, x: x + 0.7 * accelerationG, y: y + 0.6 * accelerationG, z: z + 0.4 * accelerationG };
+}
+
+export function simulateSamples(
+  durationSec: number,
+  simulateSample: (timeMs: number) => AccelerometerSample,
+  sampleRateHz = 50,
+): AccelerometerSample[] {
+  return Array.from({ length: Math.round(durationSec * sampleRateHz) }, (_, index) =>
+    simulateSample((index * 1000) / sampleRateHz),
+  );
+}

@@ -1,0 +1,116 @@
+import { createSeededRandom, drawInteger } from '../../seeded-random';
+import type { TapEvent } from '../task-events';
+import { replayTaskEvents, type RunSettings, type RunState, type TaskProtocol } from './task-protocol';
+
+export const MEMORY_CELL_COUNT = 9;
+const INITIAL_LENGTH = 3;
+const MAXIMUM_LENGTH = 20;
+const MAXIMUM_FAILURE_COUNT = 2;
+const LIT_MS = 700;
+const GAP_MS = 300;
+const LEAD_IN_MS = 1000;
+const FEEDBACK_MS = 1200;
+
+export type MemoryState = RunState & {
+  settings: RunSettings;
+  /** One per round; the last is the current one. */
+  sequences: number[][];
+  playbackStartMs: number;
+  recalledCount: number;
+  /** Set from the round's last tap until the next round. */
+  feedback: { isCorrect: boolean; endMs: number } | null;
+  failureCount: number;
+  longestLength: number;
+};
+
+function generateSequence(seed: number, roundIndex: number, length: number): number[] {
+  const random = createSeededRandom(seed + roundIndex);
+  const sequence = [drawInteger(random, MEMORY_CELL_COUNT)];
+  while (sequence.length < length) {
+    // An offset of 1 to 8 cells excludes the previous cell.
+    sequence.push((sequence.at(-1)! + 1 + drawInteger(random, MEMORY_CELL_COUNT - 1)) % MEMORY_CELL_COUNT);
+  }
+  return sequence;
+}
+
+export function getMemorySequence(state: MemoryState): number[] {
+  return state.sequences.at(-1)!;
+}
+
+/** Returns the times at which the current round's cells turn on (even indexes) and off (odd indexes). */
+function listTransitionTimesMs(state: MemoryState): number[] {
+  return getMemorySequence(state).flatMap((_, index) => {
+    const onsetMs = state.playbackStartMs + index * (LIT_MS + GAP_MS);
+    return [onsetMs, onsetMs + LIT_MS];
+  });
+}
+
+export function getMemoryPlayback(state: MemoryState): { shownCount: number; litCell: number | null; isOver: boolean } {
+  const sequence = getMemorySequence(state);
+  const transitionCount = listTransitionTimesMs(state).filter((timeMs) => timeMs <= state.nowMs).length;
+  const shownCount = Math.ceil(transitionCount / 2);
+  return {
+    shownCount,
+    litCell: transitionCount % 2 === 1 ? sequence[shownCount - 1]! : null,
+    isOver: transitionCount === 2 * sequence.length,
+  };
+}
+
+function startRound(state: MemoryState, startMs: number): MemoryState {
+  const length = Math.max(INITIAL_LENGTH, state.longestLength + 1);
+  return {
+    ...state,
+    sequences: [...state.sequences, generateSequence(state.settings.seed, state.sequences.length, length)],
+    playbackStartMs: startMs + LEAD_IN_MS,
+    recalledCount: 0,
+    feedback: null,
+  };
+}
+
+function applyTap(state: MemoryState, { target, timeMs }: TapEvent): MemoryState {
+  if (target === null || timeMs < listTransitionTimesMs(state).at(-1)!) return state;
+  const sequence = getMemorySequence(state);
+  const endMs = timeMs + FEEDBACK_MS;
+  if (target !== sequence[state.recalledCount]) {
+    return { ...state, failureCount: state.failureCount + 1, feedback: { isCorrect: false, endMs } };
+  }
+  const recalledCount = state.recalledCount + 1;
+  if (recalledCount < sequence.length) return { ...state, recalledCount };
+  return { ...state, recalledCount, longestLength: sequence.length, feedback: { isCorrect: true, endMs } };
+}
+
+function isLastRound({ failureCount, longestLength, settings }: MemoryState): boolean {
+  return (
+    failureCount >= MAXIMUM_FAILURE_COUNT || longestLength >= (settings.isPractice ? INITIAL_LENGTH : MAXIMUM_LENGTH)
+  );
+}
+
+export const MEMORY_PROTOCOL: TaskProtocol<MemoryState> = {
+  createState: (settings) =>
+    startRound(
+      {
+        nowMs: 0,
+        isFinished: false,
+        settings,
+        sequences: [],
+        playbackStartMs: 0,
+        recalledCount: 0,
+        feedback: null,
+        failureCount: 0,
+        longestLength: 0,
+      },
+      0,
+    ),
+  reduce(state, event) {
+    if (!state.feedback) return event.type === 'tap' ? applyTap(state, event) : state;
+    if (state.nowMs < state.feedback.endMs) return state;
+    return isLastRound(state) ? { ...state, isFinished: true } : startRound(state, state.feedback.endMs);
+  },
+  getNextTimerMs: (state) =>
+    state.feedback?.endMs ?? listTransitionTimesMs(state).find((timeMs) => timeMs > state.nowMs) ?? null,
+  getStimuli: (state) => state.sequences,
+  score(events, settings) {
+    const { longestLength, sequences } = replayTaskEvents(MEMORY_PROTOCOL, events, settings);
+    return { longestLength, roundCount: sequences.length };
+  },
+};

@@ -1,0 +1,90 @@
+import { computeMedian } from '../../descriptive-statistics';
+import { computeIntervals } from '../intervals';
+import type { AccelerometerSample } from '../task-events';
+import {
+  computeMagnitude,
+  computeMovingRms,
+  filterZeroPhase,
+  findLocalMaxima,
+  RESAMPLE_RATE_HZ,
+  resampleAxes,
+  type Axes,
+} from './signal';
+import { estimateStrideTimeSec } from './stride-time';
+
+const GAIT_CUTOFF_HZ = 4;
+const TYPICAL_STEP_FREQUENCY_HZ = 1.8;
+const TYPICAL_PEAK_THRESHOLD_G = 0.025;
+const RMS_WINDOW_SEC = 3;
+const STEP_RMS_THRESHOLD_RATIO = 0.3;
+const TREMOR_RMS_THRESHOLD_RATIO = 0.1;
+const MINIMUM_GAP_STEPS = 0.65;
+const MAXIMUM_GAP_STEPS = 2.5;
+const MINIMUM_BOUT_STEP_COUNT = 4;
+const MAXIMUM_STEP_FREQUENCY_HZ = 3.4;
+
+/** Keeps 0.5 to 1.5 times `stepFrequencyHz`. The high-pass runs twice, because a limp peaks at the lower edge. */
+function filterStepBand(magnitude: Float64Array, stepFrequencyHz: number): Float64Array {
+  const strideFrequencyHz = stepFrequencyHz / 2;
+  const highPassed = filterZeroPhase(filterZeroPhase(magnitude, 'high', strideFrequencyHz), 'high', strideFrequencyHz);
+  return filterZeroPhase(highPassed, 'low', 1.5 * stepFrequencyHz);
+}
+
+function findStepPeaks(stepSignal: Float64Array, magnitude: Float64Array, stepFrequencyHz: number): number[] {
+  // Acceleration falls with the square of the frequency, so slow gait gets a lower threshold.
+  const minimumG = TYPICAL_PEAK_THRESHOLD_G * Math.min(1, stepFrequencyHz / TYPICAL_STEP_FREQUENCY_HZ) ** 2;
+  const stepRms = computeMovingRms(stepSignal, RMS_WINDOW_SEC);
+  const tremorRms = computeMovingRms(filterZeroPhase(magnitude, 'high', MAXIMUM_STEP_FREQUENCY_HZ), RMS_WINDOW_SEC);
+  return findLocalMaxima(stepSignal).filter(
+    (index) =>
+      stepSignal[index]! >
+      Math.max(minimumG, STEP_RMS_THRESHOLD_RATIO * stepRms[index]!, TREMOR_RMS_THRESHOLD_RATIO * tremorRms[index]!),
+  );
+}
+
+function splitIntoBouts(peakIndexes: number[], maximumGap: number): number[][] {
+  const bouts: number[][] = [];
+  for (const index of peakIndexes) {
+    const bout = bouts.at(-1);
+    if (bout && index - bout.at(-1)! <= maximumGap) bout.push(index);
+    else bouts.push([index]);
+  }
+  return bouts;
+}
+
+function isTremor(peakIndexes: number[]): boolean {
+  return RESAMPLE_RATE_HZ / computeMedian(computeIntervals(peakIndexes)) > MAXIMUM_STEP_FREQUENCY_HZ;
+}
+
+/** Of two peaks that are less than `minimumGap` apart, keeps the higher. */
+function mergeClosePeaks(peakIndexes: number[], signal: Float64Array, minimumGap: number): number[] {
+  const keptIndexes: number[] = [];
+  for (const index of peakIndexes) {
+    const previousIndex = keptIndexes.at(-1);
+    if (previousIndex === undefined || index - previousIndex >= minimumGap) keptIndexes.push(index);
+    else if (signal[index]! > signal[previousIndex]!) keptIndexes[keptIndexes.length - 1] = index;
+  }
+  return keptIndexes;
+}
+
+/** Finds the steps in `samples`, which are in time order, at any phone orientation. docs/tasks.md gives the method. */
+export function detectSteps(samples: readonly AccelerometerSample[]): { stepTimesMs: number[] } {
+  const [firstSample] = samples;
+  if (!firstSample || samples.length < 2) return { stepTimesMs: [] };
+
+  // Tremor is removed from each axis first, because the magnitude would rectify it into the gait band.
+  const axes = resampleAxes(samples).map((axis) => filterZeroPhase(axis, 'low', GAIT_CUTOFF_HZ)) as Axes;
+  const strideTimeSec = estimateStrideTimeSec(axes);
+  if (strideTimeSec === null) return { stepTimesMs: [] };
+
+  const stepFrequencyHz = 2 / strideTimeSec;
+  const magnitude = computeMagnitude(axes);
+  const signal = filterStepBand(magnitude, stepFrequencyHz);
+  const stepLength = RESAMPLE_RATE_HZ / stepFrequencyHz;
+  const stepIndexes = splitIntoBouts(findStepPeaks(signal, magnitude, stepFrequencyHz), MAXIMUM_GAP_STEPS * stepLength)
+    .filter((bout) => !isTremor(bout))
+    .map((bout) => mergeClosePeaks(bout, signal, MINIMUM_GAP_STEPS * stepLength))
+    .filter((bout) => bout.length >= MINIMUM_BOUT_STEP_COUNT)
+    .flat();
+  return { stepTimesMs: stepIndexes.map((index) => firstSample.timeMs + (index * 1000) / RESAMPLE_RATE_HZ) };
+}
