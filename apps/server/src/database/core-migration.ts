@@ -83,7 +83,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       account_id uuid references accounts on delete cascade,
       participant_id uuid references participants on delete cascade,
       consent_id text,
-      encrypted_content bytea,
+      encrypted_code bytea,
       status text not null default 'queued' check (status in ('queued', 'retrying', 'sent', 'failed')),
       attempt_count integer not null default 0,
       last_error text,

@@ -1,6 +1,7 @@
 import type { ConsentRequest } from '@daymark/contracts';
 import type { LocalDate } from '@daymark/domain';
 import type { ColumnType, Generated } from 'kysely';
+import type { MailKind } from '../mail/mail-templates';
 
 /** Read as a parsed value; written as JSON text, because pg would send an array as a PostgreSQL array. */
 export type JsonColumn<Value> = ColumnType<Value, string, string>;
@@ -73,14 +74,14 @@ export type CoreTables = {
   };
   mailMessages: {
     id: Generated<number>;
-    kind: string;
+    kind: MailKind;
     recipient: string;
     accountId: string | null;
     participantId: string | null;
     /** The consent whose PDF is attached. */
     consentId: string | null;
-    /** Subject and body. Null once the message is sent or has expired. */
-    encryptedContent: Buffer | null;
+    /** Null once the message is sent or has failed. */
+    encryptedCode: Buffer | null;
     status: Generated<MailStatus>;
     attemptCount: Generated<number>;
     lastError: string | null;

@@ -1,3 +1,7 @@
+import { accountFeature } from './account';
+import { authFeature } from './auth';
+import { cleanupFeature } from './cleanup';
+import { consentFeature } from './consent';
 import { contentFeature } from './content';
 import { eventsFeature } from './events';
 import { healthFeature } from './health';
@@ -10,6 +14,10 @@ import type { Feature } from './feature';
 
 export const FEATURES: Feature[] = [
   statusFeature,
+  authFeature,
+  accountFeature,
+  consentFeature,
+  cleanupFeature,
   contentFeature,
   syncFeature,
   tasksFeature,

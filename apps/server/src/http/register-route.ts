@@ -71,7 +71,9 @@ export function registerRoute(app: OpenAPIHono<AppEnvironment>, route: Route, se
       getClientAddress: () => getClientAddress(context, services.config.trustedProxyCount),
     };
     const result = await route.handle(request, services);
-    return typeof route.response === 'string' ? (result as Response) : context.json(result, route.status);
+    if (typeof route.response !== 'string') return context.json(result, route.status);
+    // newResponse adds the headers that middleware has set.
+    return context.newResponse((result as Response).body, result as Response);
   };
   // defineRoute has already checked the handler against the schemas, which `Route` erases.
   app.openapi({ ...describeRoute(route), middleware }, handleRequest as never);

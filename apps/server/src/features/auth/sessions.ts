@@ -57,3 +57,23 @@ export async function authenticateSession(
   }
   return { tokenHash, accountId: row.accountId, participantId: row.participantId };
 }
+
+/** Repeats the session check under a lock that the caller holds, since a withdrawal may have committed meanwhile. */
+export async function assertSessionActive(transaction: Queryable, { tokenHash }: AccountSession): Promise<void> {
+  const { isWithdrawn } = await transaction
+    .selectFrom('sessions')
+    .select('isWithdrawn')
+    .where('tokenHash', '=', tokenHash)
+    .executeTakeFirstOrThrow(() => new ApiError('sessionInvalid'));
+  if (isWithdrawn) throw new ApiError('participantWithdrawn');
+}
+
+/** Withdrawn sessions stay, because their phones have yet to receive `participantWithdrawn`. */
+export async function revokeSessions(database: Queryable, accountId: string, keptTokenHash?: Buffer): Promise<void> {
+  await database
+    .deleteFrom('sessions')
+    .where('accountId', '=', accountId)
+    .where('isWithdrawn', '=', false)
+    .where('tokenHash', 'is distinct from', keptTokenHash ?? null)
+    .execute();
+}

@@ -1,0 +1,70 @@
+import type { ConsentDocument, ConsentRequest } from '@daymark/contracts';
+import {
+  checkEligibility,
+  countDaysBetween,
+  findUnsupportedNameCharacters,
+  isSignatureBlank,
+  MS_PER_DAY,
+  MS_PER_HOUR,
+  type EligibilityAnswers,
+  type EligibilityCriterion,
+} from '@daymark/domain';
+import { ApiError } from '../../http/api-error';
+
+const MAXIMUM_CLOCK_SKEW_MS = MS_PER_DAY;
+const MAXIMUM_UTC_OFFSET_MS = 14 * MS_PER_HOUR;
+
+const CRITERION_DESCRIPTIONS: Record<EligibilityCriterion, string> = {
+  age: 'be 18 or older',
+  usResident: 'live in the United States',
+  readsEnglish: 'be comfortable reading English',
+  ownsPhone: 'have your own phone',
+};
+
+function assertQuizPassed({ quiz }: ConsentDocument, attempts: ConsentRequest['quizAttempts']): void {
+  const isPassed = quiz.every(
+    ({ id, correctOptionId }) => attempts.findLast(({ questionId }) => questionId === id)?.optionId === correctOptionId,
+  );
+  if (!isPassed) throw new ApiError('consentRefused', 'Please answer every question about the study before you sign.');
+}
+
+function assertNamePrintable(name: string): void {
+  const characters = findUnsupportedNameCharacters(name);
+  if (characters.length === 0) return;
+  throw new ApiError(
+    'consentRefused',
+    `We can't print ${characters.join(' ')} on your consent form. Please write your name in Latin letters.`,
+  );
+}
+
+function assertSigningTimePlausible({ signedAt, signedDate }: ConsentRequest, now: Date): void {
+  const isInFuture = Date.parse(signedAt) > now.getTime() + MAXIMUM_CLOCK_SKEW_MS;
+  if (isInFuture || Math.abs(countDaysBetween(signedAt.slice(0, 10), signedDate)) > 1) {
+    throw new ApiError('consentRefused', "Your phone's date looks wrong. Please correct it and sign again.");
+  }
+}
+
+/** Throws `consentRefused` unless the quiz was passed, and the name, signature and time can stand on the form. */
+export function assertConsentComplete(request: ConsentRequest, document: ConsentDocument, now: Date): void {
+  const { signedName, signature } = request;
+  assertQuizPassed(document, request.quizAttempts);
+  if (!/\p{L}/u.test(signedName)) throw new ApiError('consentRefused', 'Please enter your full name.');
+  assertNamePrintable(signedName);
+  if (isSignatureBlank(signature)) throw new ApiError('consentRefused', 'The signature is blank. Please sign again.');
+  if (signature.method === 'typed') assertNamePrintable(signature.text);
+  assertSigningTimePlausible(request, now);
+}
+
+/** Returns the request's eligibility answers if they pass on the day of signing. */
+export function verifyEligibility({ eligibility, signedDate }: ConsentRequest, now: Date): EligibilityAnswers {
+  if (!eligibility) throw new ApiError('consentRefused', 'Please answer the eligibility questions before you sign.');
+  // A phone whose clock is ahead must not make its owner 18 early.
+  const latestDate = new Date(now.getTime() + MAXIMUM_UTC_OFFSET_MS).toISOString().slice(0, 10);
+  const { failedCriteria } = checkEligibility({
+    ...eligibility,
+    today: signedDate < latestDate ? signedDate : latestDate,
+  });
+  if (failedCriteria.length === 0) return eligibility;
+  const descriptions = failedCriteria.map((criterion) => CRITERION_DESCRIPTIONS[criterion]);
+  throw new ApiError('notEligible', `To join, you need to ${new Intl.ListFormat('en-US').format(descriptions)}.`);
+}
