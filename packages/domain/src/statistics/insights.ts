@@ -1,17 +1,15 @@
 import { computeMean } from '../descriptive-statistics';
 import { type DailyValue, getTrailingRange } from '../local-date';
-import { fitSeriesModel, type SeriesModel, testAssociation } from './association-test';
+import { fitSeriesModel, type SeriesModel, testAssociation } from './association';
 import { computeCorrelation, isZeroExcluded, MINIMUM_SHARED_DAY_COUNT } from './correlation';
 import { type DaySeries, pairSeries, toDaySeries } from './day-series';
 import { selectDiscoveries } from './false-discovery-rate';
+import { MINIMUM_GROUP_DAY_COUNT } from './group-contrast';
 
 export const INSIGHT_DAY_COUNT = 90;
 
 /** Below the 5% target, because p-values of short, discrete series are approximate. */
 const FALSE_DISCOVERY_RATE = 0.02;
-
-/** A series is tested only if this many shared days lie on each side of its mean. */
-const MINIMUM_GROUP_DAY_COUNT = 3;
 
 export type MetricKind = 'symptom' | 'dailyFactor' | 'health' | 'task';
 export type MetricSeries = { key: string; kind: MetricKind; values: DailyValue[] };
