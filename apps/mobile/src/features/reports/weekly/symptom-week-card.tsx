@@ -64,7 +64,9 @@ export function SymptomWeekCard({ label, item, week }: SymptomWeekCardProps): Re
         role="link"
         aria-label={linkLabel}
         style={styles.link}
-        onPress={() => navigation.navigate('Tabs', { screen: 'Library', params: { topic: item.libraryQuery } })}
+        onPress={() =>
+          navigation.navigate('Tabs', { screen: 'Library', params: { topic: item.libraryQuery } }, { pop: true })
+        }
       >
         <Icon icon={BookOpen} size="medium" />
         <Text variant="bodyStrong" color="primary" style={styles.linkLabel}>

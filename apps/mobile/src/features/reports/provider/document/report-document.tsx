@@ -1,5 +1,5 @@
 import { PROVIDER_REPORT_TEXT, type ProviderReport } from '@daymark/domain';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { createStyleHook, Divider, Row, SPACING, Stack, Text } from '../../../../ui';
 import { MeasureList } from './measure-list';
@@ -49,7 +49,7 @@ function Entries({ report }: Props): ReactElement {
 }
 
 /** The report in native views. It is one column in the preview, and widens into tables in the shared image. */
-export function ReportDocument({ report }: Props): ReactElement {
+export const ReportDocument = memo(function ReportDocument({ report }: Props): ReactElement {
   return (
     <Stack gap="xxl">
       <Header report={report} />
@@ -63,7 +63,7 @@ export function ReportDocument({ report }: Props): ReactElement {
       </Stack>
     </Stack>
   );
-}
+});
 
 const useStyles = createStyleHook(({ colors }) => ({
   header: { paddingBottom: SPACING.md, borderBottomWidth: 3, borderBottomColor: colors.primary },

@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+import { Banner } from '../../ui';
+
+export function PausedBanner(): ReactElement {
+  return (
+    <Banner
+      title="New events are paused"
+      message="The study’s consent has changed. Review it on Home to log events again."
+    />
+  );
+}
