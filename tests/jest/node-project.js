@@ -1,4 +1,15 @@
-const ESM_ONLY_PACKAGES = ['nanoid', '@noble', 'd3-shape', 'd3-path'];
+const ESM_ONLY_PACKAGES = [
+  'nanoid',
+  'fontkit',
+  'brotli',
+  'dfa',
+  'unicode-properties',
+  'unicode-trie',
+  'linebreak',
+  '@noble',
+  'd3-shape',
+  'd3-path',
+];
 
 /** Returns a jest project for tests that run on Node without React Native. */
 exports.createNodeProject = function createNodeProject(displayName, testMatch) {

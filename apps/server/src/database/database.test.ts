@@ -58,6 +58,7 @@ test('every table with a participant_id, except the audit log, loses its rows wi
   const { rows } = await server.database.pool.query(`
     select table_name from information_schema.columns join information_schema.tables using (table_schema, table_name)
     where table_schema = 'public' and table_type = 'BASE TABLE' and column_name = 'participant_id'
+      and to_regclass(table_name) not in (select inhparent from pg_inherits)
       and not exists (select from pg_constraint where conrelid = to_regclass(table_name) and confdeltype = 'c')`);
 
   expect(rows).toEqual([{ table_name: 'audit_entries' }]);
