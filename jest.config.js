@@ -11,6 +11,10 @@ module.exports = {
     createNodeProject('system', ['<rootDir>/tests/!(acceptance)/**/*.test.ts']),
     createAppProject('ios', { preset: 'ios', testMatch: ['<rootDir>/apps/mobile/**/*.test.{ts,tsx}'] }),
     createAppProject('android', { preset: 'android', testMatch: ['<rootDir>/apps/mobile/**/*.test.{ts,tsx}'] }),
-    createAppProject('acceptance', { preset: 'ios', testMatch: ['<rootDir>/tests/acceptance/**/*.test.{ts,tsx}'] }),
+    createAppProject('acceptance', {
+      preset: 'ios',
+      testMatch: ['<rootDir>/tests/acceptance/**/*.test.{ts,tsx}'],
+      testEnvironment: '<rootDir>/tests/jest/acceptance-environment.js',
+    }),
   ],
 };

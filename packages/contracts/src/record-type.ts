@@ -7,9 +7,9 @@ export type RecordTypeDefinition<Payload> = {
   /** Of several records with one key, the last to arrive counts if the type is mutable, else the first. */
   isMutable: boolean;
   /** Defaults to the record's id. */
-  getKey?(payload: Payload): string;
+  getKey?(payload: NoInfer<Payload>): string;
   /** The date that range queries on the phone filter by. */
-  getDate?(payload: Payload): LocalDate;
+  getDate?(payload: NoInfer<Payload>): LocalDate;
 };
 
 export function defineRecordType<Payload>(definition: RecordTypeDefinition<Payload>): RecordTypeDefinition<Payload> {

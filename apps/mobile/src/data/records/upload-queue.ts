@@ -66,12 +66,10 @@ export function getQueueSequence(store: AccountStore): number {
 
 export function listRejectedRecords(store: AccountStore): RejectedRecord[] {
   const statement = 'select envelope, rejection from upload_queue where rejection is not null order by position desc';
-  return store.database
-    .read<{ envelope: string; rejection: string }>(TOPIC, statement)
-    .map((row) => ({
-      record: JSON.parse(row.envelope) as SyncRecord,
-      error: JSON.parse(row.rejection) as ErrorDetail,
-    }));
+  return store.database.read<{ envelope: string; rejection: string }>(TOPIC, statement).map((row) => ({
+    record: JSON.parse(row.envelope) as SyncRecord,
+    error: JSON.parse(row.rejection) as ErrorDetail,
+  }));
 }
 
 /** Makes every rejected record pending again. */

@@ -1,1 +1,6 @@
-export {};
+export type { AnnouncementRoutes } from './routes';
+export const announcementScreens = {};
+export function AnnouncementsButton(): null {
+  return null;
+}
+export function useAnnouncementRefresh(): void {}

@@ -1,1 +1,2 @@
-export {};
+export type { EventRoutes } from './routes';
+export const eventScreens = {};

@@ -1,1 +1,3 @@
-export {};
+export type { HealthRoutes } from './routes';
+export const healthScreens = {};
+export function useHealthSync(): void {}

@@ -1,1 +1,3 @@
-export {};
+export function LibraryScreen(): null {
+  return null;
+}

@@ -1,1 +1,3 @@
-export {};
+export type { ReminderRoutes } from './routes';
+export const reminderScreens = {};
+export function useReminder(): void {}

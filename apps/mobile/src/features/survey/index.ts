@@ -1,1 +1,2 @@
-export {};
+export type { SurveyRoutes } from './routes';
+export const surveyScreens = {};

@@ -5,13 +5,19 @@ import type { DeviceInfo } from './device-info';
 import type { DisplaySettings } from './display-settings';
 import type { FileSharing } from './file-sharing';
 import type { Haptics } from './haptics';
+import type { HealthStore } from './health-store';
+import type { KeepAwake } from './keep-awake';
 import type { LinkOpener } from './link-opener';
+import type { MotionSensor } from './motion-sensor';
 import type { NetworkMonitor } from './network-monitor';
 import type { NotificationScheduler } from './notification-scheduler';
+import type { Printer } from './printer';
 import type { RandomSource } from './random-source';
 import type { SecureStore } from './secure-store';
+import type { Speech } from './speech';
 import type { SplashScreen } from './splash-screen';
 import type { SqlDatabaseFiles } from './sql-database';
+import type { ViewCapture } from './view-capture';
 
 /** Every device service that the app uses. The entry point passes it to `App`. */
 export type Platform = {
@@ -32,6 +38,12 @@ export type Platform = {
   files: FileSharing;
   pickers: DateTimePickers;
   splashScreen: SplashScreen;
+  healthStore: HealthStore;
+  motionSensor: MotionSensor;
+  speech: Speech;
+  keepAwake: KeepAwake;
+  printer: Printer;
+  viewCapture: ViewCapture;
 };
 
 /** The services that the data layer uses. */

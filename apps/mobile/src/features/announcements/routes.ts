@@ -1,0 +1,9 @@
+export type AnnouncementRoutes = {
+  Announcements: undefined;
+};
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends AnnouncementRoutes {}
+  }
+}

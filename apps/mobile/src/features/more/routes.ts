@@ -1,0 +1,12 @@
+export type MoreRoutes = {
+  PrivacyPolicy: undefined;
+  Uploads: undefined;
+  DataSharing: undefined;
+  StudyContacts: undefined;
+};
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends MoreRoutes {}
+  }
+}

@@ -1,0 +1,9 @@
+export type ReminderRoutes = {
+  Reminder: undefined;
+};
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends ReminderRoutes {}
+  }
+}

@@ -1,0 +1,9 @@
+export type ReportRoutes = {
+  Reports: undefined;
+};
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends ReportRoutes {}
+  }
+}

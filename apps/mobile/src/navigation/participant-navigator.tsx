@@ -1,0 +1,47 @@
+import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import type { ComponentType, ReactElement } from 'react';
+import { announcementScreens } from '../features/announcements';
+import { profileScreens } from '../features/enrollment';
+import { eventScreens } from '../features/events';
+import { healthScreens } from '../features/health';
+import { moreScreens } from '../features/more';
+import { reminderScreens } from '../features/reminder';
+import { reportScreens } from '../features/reports';
+import { subStudyScreens } from '../features/sub-studies';
+import { surveyScreens } from '../features/survey';
+import { taskScreens } from '../features/tasks';
+import { trendsScreens } from '../features/trends';
+import { useTheme } from '../ui';
+import { TabNavigator } from './tab-navigator';
+
+/** Each feature declares the parameters of its routes in its `routes.ts`. */
+type ScreenDefinition = { component: ComponentType<never>; options?: NativeStackNavigationOptions };
+
+const STACK_SCREENS: Record<string, ScreenDefinition> = {
+  Tabs: { component: TabNavigator },
+  ...surveyScreens,
+  ...taskScreens,
+  ...trendsScreens,
+  ...healthScreens,
+  ...reportScreens,
+  ...eventScreens,
+  ...reminderScreens,
+  ...profileScreens,
+  ...subStudyScreens,
+  ...announcementScreens,
+  ...moreScreens,
+};
+
+const Stack = createNativeStackNavigator();
+
+/** The screens of an enrolled participant. */
+export function ParticipantNavigator(): ReactElement {
+  const { isReduceMotionEnabled } = useTheme();
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false, animation: isReduceMotionEnabled ? 'none' : 'default' }}>
+      {Object.entries(STACK_SCREENS).map(([name, { component, options }]) => (
+        <Stack.Screen key={name} name={name} component={component as ComponentType} options={options} />
+      ))}
+    </Stack.Navigator>
+  );
+}

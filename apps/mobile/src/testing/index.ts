@@ -1,0 +1,4 @@
+export * from './create-test-platform';
+export * from './record-builders';
+export * from './render-app';
+export * from './seed-account';
