@@ -72,7 +72,7 @@ export default defineConfig(
   {
     files: ['**/*.{js,cjs,mjs}'],
     languageOptions: {
-      globals: { __dirname: 'readonly', __filename: 'readonly', Buffer: 'readonly', jest: 'readonly' },
+      globals: { __dirname: 'readonly', Buffer: 'readonly', jest: 'readonly' },
     },
   },
   {

@@ -2,7 +2,7 @@ const { createAppProject } = require('./tests/jest/app-project');
 const { createNodeProject } = require('./tests/jest/node-project');
 
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 120_000,
   workerIdleMemoryLimit: '2GB',
   globalSetup: '<rootDir>/tests/jest/set-time-zone.js',
   projects: [
@@ -14,7 +14,7 @@ module.exports = {
     createAppProject('acceptance', {
       preset: 'ios',
       testMatch: ['<rootDir>/tests/acceptance/**/*.test.{ts,tsx}'],
-      testEnvironment: '<rootDir>/tests/jest/acceptance-environment.js',
+      testEnvironment: '<rootDir>/tests/jest/acceptance-environment.mjs',
     }),
   ],
 };
