@@ -27,10 +27,15 @@ function PickerField({ label, value, valueText, icon, error, renderPicker, onCha
   const styles = useStyles();
   const { colorScheme } = useTheme();
   const { pickers } = usePlatform();
-  const [isOpen, setIsOpen] = useState(false);
-  const closePicker = (): void => setIsOpen(false);
-  const picker =
-    isOpen && renderPicker({ value, accessibilityLabel: label, colorScheme, onChange, onClose: closePicker });
+  // An inline picker reports every turn of its wheel, so its value is held here until the sheet closes.
+  const [openValue, setOpenValue] = useState<string | null>(null);
+  const pickerProps = { accessibilityLabel: label, colorScheme, onClose: () => setOpenValue(null) };
+
+  function closeSheet(): void {
+    if (openValue !== null && openValue !== value) onChange(openValue);
+    setOpenValue(null);
+  }
+
   return (
     <Stack gap="xs">
       <Text variant="captionStrong" color="textSecondary">
@@ -39,25 +44,21 @@ function PickerField({ label, value, valueText, icon, error, renderPicker, onCha
       <Touchable
         role="button"
         aria-label={`${label}, ${valueText}`}
-        onPress={() => setIsOpen(true)}
+        onPress={() => setOpenValue(value)}
         style={[styles.box, Boolean(error) && styles.invalid]}
       >
         <Text variant="bodyStrong">{valueText}</Text>
         <Icon icon={icon} />
       </Touchable>
       <InlineError message={error} />
-      {pickers.presentation === 'dialog' ? (
-        picker
-      ) : (
-        <Sheet
-          isVisible={isOpen}
-          title={label}
-          onClose={closePicker}
-          footer={<Button label="Done" onPress={closePicker} />}
-        >
-          {picker}
-        </Sheet>
-      )}
+      {openValue !== null &&
+        (pickers.presentation === 'dialog' ? (
+          renderPicker({ ...pickerProps, value, onChange })
+        ) : (
+          <Sheet isVisible title={label} onClose={closeSheet} footer={<Button label="Done" onPress={closeSheet} />}>
+            {renderPicker({ ...pickerProps, value: openValue, onChange: setOpenValue })}
+          </Sheet>
+        ))}
     </Stack>
   );
 }

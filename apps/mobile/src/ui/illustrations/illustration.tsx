@@ -27,11 +27,12 @@ export function Illustration({ name, width, height, isRounded, style }: Illustra
   if (isLargeText && !isIcon) return null;
 
   const { Drawing, ...viewBox } = DRAWINGS[name];
+  const radius = isIcon ? RADII.cell : RADII.card;
   return (
     <View
       aria-hidden
       style={[
-        { width: width ?? '100%', overflow: 'hidden', borderRadius: isRounded ? RADII.card : 0 },
+        { width: width ?? '100%', overflow: 'hidden', borderRadius: isRounded ? radius : 0 },
         height === undefined ? { aspectRatio: viewBox.width / viewBox.height } : { height },
         style,
       ]}
