@@ -1,3 +1,4 @@
+import { computeSum } from '../descriptive-statistics';
 import { LIBRARY_CONTENT_TYPES, type LibraryEntry } from './library-entry';
 import type { LibraryQuery, QueryClause } from './query-interpretation';
 import { splitWords, stemWord } from './words';
@@ -40,8 +41,6 @@ function compileClause({ alternatives, prefix }: QueryClause): (text: IndexedTex
     (prefix !== undefined && text.words.some((word) => word.startsWith(prefix)));
 }
 
-const sumPoints = (points: number[]): number => points.reduce((total, value) => total + value, 0);
-
 /**
  * Searches `entries` in memory. An entry matches if it satisfies every clause, or is a guide on one of the query's
  * topics; if none does, one clause is enough. Ties keep the order of `entries`.
@@ -52,7 +51,7 @@ export function searchEntries(entries: IndexedEntry[], query: LibraryQuery): Lib
     const hits = clauseTests.map((test) => ({ isInTitle: test(title), isInSummary: test(summary) }));
     const topicWeights = query.topicWeights.filter(({ topic }) => entry.topics.includes(topic));
     const hitCount = hits.filter(({ isInTitle, isInSummary }) => isInTitle || isInSummary).length;
-    const score = sumPoints([
+    const score = computeSum([
       ...topicWeights.map(({ weight }) => weight * RANKING_POINTS.topic),
       ...hits.map(({ isInTitle }) => (isInTitle ? RANKING_POINTS.clauseInTitle : 0)),
       ...hits.map(({ isInSummary }) => (isInSummary ? RANKING_POINTS.clauseInSummary : 0)),

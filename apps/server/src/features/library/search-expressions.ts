@@ -1,0 +1,53 @@
+import { RANKING_POINTS, type LibraryQuery, type QueryClause } from '@daymark/domain';
+import { sql, type RawBuilder } from 'kysely';
+
+/** The tsvector labels of each field. */
+const FIELD_LABELS = { title: 'A', summary: 'B', any: '' } as const;
+
+// Clauses hold only letters and digits, so a word needs no escaping inside a tsquery.
+function buildClauseQuery({ alternatives, prefix }: QueryClause, label: string): RawBuilder<unknown> {
+  const quoteWord = (word: string): string => (label ? `'${word}':${label}` : `'${word}'`);
+  const wordsQuery = alternatives.map((words) => `(${words.map(quoteWord).join(' & ')})`).join(' | ');
+  const stemmedQuery = sql`to_tsquery('english', ${wordsQuery})`;
+  return prefix ? sql`(${stemmedQuery} || to_tsquery('simple', ${`'${prefix}':*${label}`}))` : stemmedQuery;
+}
+
+function buildTextMatch(
+  clauses: QueryClause[],
+  field: keyof typeof FIELD_LABELS,
+  operator: '&&' | '||' = '&&',
+): RawBuilder<boolean> {
+  const queries = clauses.map((clause) => buildClauseQuery(clause, FIELD_LABELS[field]));
+  return sql`search_vector @@ (${sql.join(queries, sql.raw(` ${operator} `))})`;
+}
+
+/** An entry that satisfies every clause, or a guide on one of the query's topics. */
+export function buildFullMatch({ clauses, topicWeights }: LibraryQuery): RawBuilder<boolean> {
+  const topics = topicWeights.map(({ topic }) => topic);
+  const conditions = [
+    ...(clauses.length > 0 ? [buildTextMatch(clauses, 'any')] : []),
+    ...(topics.length > 0 ? [sql`(content_type = 'guide' and topics && ${topics}::text[])`] : []),
+  ];
+  return conditions.length > 0 ? sql`(${sql.join(conditions, sql` or `)})` : sql`false`;
+}
+
+export function buildPartialMatch({ clauses }: LibraryQuery): RawBuilder<boolean> {
+  return buildTextMatch(clauses, 'any', '||');
+}
+
+export function buildScore({ clauses, topicWeights }: LibraryQuery): RawBuilder<number> {
+  const awardPoints = (condition: RawBuilder<boolean>, points: number): RawBuilder<number> =>
+    sql`case when ${condition} then ${points}::real else 0 end`;
+  const topicPoints = sql`case when has_assigned_topics
+    then ${RANKING_POINTS.assignedTopic}::real else ${RANKING_POINTS.topic}::real end`;
+  const terms = [
+    sql`0::real`,
+    ...topicWeights.map(
+      ({ topic, weight }) => sql`${awardPoints(sql`${topic} = any(topics)`, weight)} * ${topicPoints}`,
+    ),
+    ...clauses.map((clause) => awardPoints(buildTextMatch([clause], 'title'), RANKING_POINTS.clauseInTitle)),
+    ...clauses.map((clause) => awardPoints(buildTextMatch([clause], 'summary'), RANKING_POINTS.clauseInSummary)),
+    ...(clauses.length > 1 ? [awardPoints(buildTextMatch(clauses, 'title'), RANKING_POINTS.wholeQueryInTitle)] : []),
+  ];
+  return sql`(${sql.join(terms, sql` + `)})`;
+}
