@@ -10,3 +10,4 @@ export * from './task-metrics';
 export * from './task-result';
 export * from './task-schedule';
 export * from './task-scoring';
+export * from './target-layouts';

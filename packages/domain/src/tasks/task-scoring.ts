@@ -1,3 +1,4 @@
+import { computeSum } from '../descriptive-statistics';
 import { CALCULATION_PROTOCOL } from './protocols/calculation';
 import { MEMORY_PROTOCOL } from './protocols/memory';
 import { PEG_PROTOCOL } from './protocols/peg';
@@ -41,4 +42,8 @@ export function scoreTask(
   }
   const invalidReason = taskType === 'walk' ? getWalkInvalidReason(scores) : null;
   return { scores, valid: invalidReason === null, invalidReason };
+}
+
+export function getTaskDurationSec({ runs }: TaskRaw): number {
+  return Math.max(0, computeSum(runs.map(({ events }) => events.at(-1)?.timeMs ?? 0)) / 1000);
 }

@@ -1,3 +1,4 @@
 import type { Feature } from '../feature';
 
 export const tasksFeature: Feature = { routes: [], jobs: [] };
+export { rescoreTasks } from './rescore-tasks';

@@ -1,7 +1,7 @@
 import { computeMean, computeMedian, computeStandardDeviation } from '../../descriptive-statistics';
 import { computeIntervals } from '../intervals';
 import { detectSteps } from '../step-detection/detect-steps';
-import type { AccelerometerSample, SamplesEvent } from '../task-events';
+import type { AccelerometerSample, SamplesEvent, SampleTuple } from '../task-events';
 import type { InvalidReason, TaskScores } from '../task-result';
 import type { RunState, TaskProtocol } from './task-protocol';
 
@@ -23,6 +23,11 @@ export type WalkingState = RunState & {
   recentSamples: AccelerometerSample[];
   lastStepMs: number | null;
 };
+
+/** Rounds to 1 ms and 0.0001 g, which is finer than a phone's accelerometer and halves the upload. */
+export function toSampleTuple({ timeMs, x, y, z }: AccelerometerSample): SampleTuple {
+  return [Math.round(timeMs), Number(x.toFixed(4)), Number(y.toFixed(4)), Number(z.toFixed(4))];
+}
 
 function readSamples(event: SamplesEvent): AccelerometerSample[] {
   return event.samples.map(([timeMs, x, y, z]) => ({ timeMs, x, y, z }));

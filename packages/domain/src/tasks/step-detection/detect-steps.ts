@@ -10,14 +10,15 @@ import {
   resampleAxes,
   type Axes,
 } from './signal';
-import { estimateStrideTimeSec } from './stride-time';
+import { estimateStride, type Stride } from './stride-time';
 
 const GAIT_CUTOFF_HZ = 4;
-const TYPICAL_STEP_FREQUENCY_HZ = 1.8;
+const TYPICAL_STRIDE_TIME_SEC = 1.1;
 const TYPICAL_PEAK_THRESHOLD_G = 0.025;
 const RMS_WINDOW_SEC = 3;
 const STEP_RMS_THRESHOLD_RATIO = 0.3;
-const TREMOR_RMS_THRESHOLD_RATIO = 0.1;
+const TREMOR_RMS_THRESHOLD_RATIO = 0.2;
+const RHYTHMIC_CORRELATION = 0.25;
 const MINIMUM_GAP_STEPS = 0.65;
 const MAXIMUM_GAP_STEPS = 2.5;
 const MINIMUM_BOUT_STEP_COUNT = 4;
@@ -30,9 +31,13 @@ function filterStepBand(magnitude: Float64Array, stepFrequencyHz: number): Float
   return filterZeroPhase(highPassed, 'low', 1.5 * stepFrequencyHz);
 }
 
-function findStepPeaks(stepSignal: Float64Array, magnitude: Float64Array, stepFrequencyHz: number): number[] {
-  // Acceleration falls with the square of the frequency, so slow gait gets a lower threshold.
-  const minimumG = TYPICAL_PEAK_THRESHOLD_G * Math.min(1, stepFrequencyHz / TYPICAL_STEP_FREQUENCY_HZ) ** 2;
+/** Acceleration falls with the square of the frequency, so slow gait gets a lower threshold, if it is rhythmic. */
+function getMinimumPeakG({ timeSec, correlation }: Stride): number {
+  if (correlation < RHYTHMIC_CORRELATION) return TYPICAL_PEAK_THRESHOLD_G;
+  return TYPICAL_PEAK_THRESHOLD_G * Math.min(1, TYPICAL_STRIDE_TIME_SEC / timeSec) ** 2;
+}
+
+function findStepPeaks(stepSignal: Float64Array, magnitude: Float64Array, minimumG: number): number[] {
   const stepRms = computeMovingRms(stepSignal, RMS_WINDOW_SEC);
   const tremorRms = computeMovingRms(filterZeroPhase(magnitude, 'high', MAXIMUM_STEP_FREQUENCY_HZ), RMS_WINDOW_SEC);
   return findLocalMaxima(stepSignal).filter(
@@ -74,14 +79,15 @@ export function detectSteps(samples: readonly AccelerometerSample[]): { stepTime
 
   // Tremor is removed from each axis first, because the magnitude would rectify it into the gait band.
   const axes = resampleAxes(samples).map((axis) => filterZeroPhase(axis, 'low', GAIT_CUTOFF_HZ)) as Axes;
-  const strideTimeSec = estimateStrideTimeSec(axes);
-  if (strideTimeSec === null) return { stepTimesMs: [] };
+  const stride = estimateStride(axes);
+  if (!stride) return { stepTimesMs: [] };
 
-  const stepFrequencyHz = 2 / strideTimeSec;
+  const stepFrequencyHz = 2 / stride.timeSec;
   const magnitude = computeMagnitude(axes);
   const signal = filterStepBand(magnitude, stepFrequencyHz);
   const stepLength = RESAMPLE_RATE_HZ / stepFrequencyHz;
-  const stepIndexes = splitIntoBouts(findStepPeaks(signal, magnitude, stepFrequencyHz), MAXIMUM_GAP_STEPS * stepLength)
+  const peakIndexes = findStepPeaks(signal, magnitude, getMinimumPeakG(stride));
+  const stepIndexes = splitIntoBouts(peakIndexes, MAXIMUM_GAP_STEPS * stepLength)
     .filter((bout) => !isTremor(bout))
     .map((bout) => mergeClosePeaks(bout, signal, MINIMUM_GAP_STEPS * stepLength))
     .filter((bout) => bout.length >= MINIMUM_BOUT_STEP_COUNT)

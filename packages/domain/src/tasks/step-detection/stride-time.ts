@@ -21,6 +21,8 @@ const SPECTRUM_WINDOW_STRIDES = 1.5;
 const CORRELATION_OFFSET = 0.1;
 const SHORTER_LAG_CORRELATION = { minimum: 0.35, minimumRatio: 0.9 };
 
+export type Stride = { timeSec: number; correlation: number };
+
 /** Divides by the local amplitude, so that one large movement, such as pocketing the phone, cannot outweigh the gait. */
 function levelAndDecimate(input: Float64Array): Float64Array {
   const signal = filterZeroPhase(input, 'high', DRIFT_CUTOFF_HZ);
@@ -83,10 +85,10 @@ function findStrideLags(values: Float64Array): number[] {
 }
 
 /**
- * Returns the duration of two steps, or null when `axes` have no period. A stride repeats on every axis even when
+ * Returns the duration of two steps and how well `axes` repeat after it, or null when `axes` have no period. A stride repeats on every axis even when
  * the left and right steps differ, and the magnitude oscillates twice within it.
  */
-export function estimateStrideTimeSec(axes: Axes): number | null {
+export function estimateStride(axes: Axes): Stride | null {
   const correlations = computeAxisCorrelations(axes);
   const magnitudeCorrelations = computeAutocorrelation(
     levelAndDecimate(computeMagnitude(axes)),
@@ -102,5 +104,6 @@ export function estimateStrideTimeSec(axes: Axes): number | null {
   const { minimum, minimumRatio } = SHORTER_LAG_CORRELATION;
   const threshold = Math.max(minimum, minimumRatio * correlations[bestLag]!);
   const shorterLag = findStrideLags(correlations).find((lag) => lag < bestLag && correlations[lag]! >= threshold);
-  return (shorterLag ?? bestLag) / DECIMATED_RATE_HZ;
+  const strideLag = shorterLag ?? bestLag;
+  return { timeSec: strideLag / DECIMATED_RATE_HZ, correlation: correlations[strideLag]! };
 }
