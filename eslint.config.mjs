@@ -5,7 +5,7 @@ import typescriptEslint from 'typescript-eslint';
 
 const MOBILE_SOURCE = 'apps/mobile/src';
 const TEST_FILES = ['**/*.test.*', '**/testing/**', 'tests/**'];
-const PHONE_FILES = ['apps/mobile/**/*.{ts,tsx}', 'packages/**/*.ts'];
+const PHONE_FILES = ['apps/mobile/**/*.{ts,mts,tsx}', 'packages/**/*.ts'];
 
 const forbidImports = (target, sources) => sources.map((source) => ({ target, from: source }));
 const resolveMobilePaths = (...directories) => directories.map((directory) => `${MOBILE_SOURCE}/${directory}`);
@@ -76,7 +76,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['**/*.{ts,tsx}'],
+    files: ['**/*.{ts,mts,tsx}'],
     rules: {
       ...Object.assign({}, ...typescriptEslint.configs.recommended.map((config) => config.rules)),
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
@@ -87,7 +87,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['**/*.{ts,tsx}'],
+    files: ['**/*.{ts,mts,tsx}'],
     ignores: TEST_FILES,
     languageOptions: { parserOptions: { project: './tsconfig.json', tsconfigRootDir: import.meta.dirname } },
     rules: {

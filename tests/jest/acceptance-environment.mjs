@@ -7,7 +7,7 @@ let serverModule;
 export default class AcceptanceEnvironment extends ReactNativeEnvironment {
   async setup() {
     await super.setup();
-    serverModule ??= await tsImport('../acceptance/support/server-module.ts', import.meta.url);
+    serverModule ??= await tsImport('../acceptance/support/server-module.mts', import.meta.url);
     this.global.serverModule = serverModule;
     this.global.nodeFetch = fetch;
   }

@@ -7,7 +7,7 @@ import {
   renderApp,
   type TestPlatformOptions,
 } from '../../../apps/mobile/src/testing';
-import type * as ServerModule from './server-module';
+import type * as ServerModule from './server-module.mts';
 
 declare const serverModule: typeof ServerModule;
 declare const nodeFetch: typeof fetch;

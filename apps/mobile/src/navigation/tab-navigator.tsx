@@ -22,7 +22,7 @@ import { TabBar } from '../ui';
 type TabRoutes = {
   Home: undefined;
   Tasks: undefined;
-  Trends: { metricKeys?: string[] } | undefined;
+  Trends: { metricKeys?: string[]; dayCount?: 7 | 30 | 90 } | undefined;
   Library: { topic?: string } | undefined;
   More: undefined;
 };
