@@ -6,7 +6,7 @@ import { buildHealthHistory } from './health';
 import { buildSurveyHistory, getEveningTimestamp } from './surveys';
 import { buildTaskHistory } from './tasks';
 
-function getTimeZone(): string {
+export function getTimeZone(): string {
   return Intl.DateTimeFormat().resolvedOptions().timeZone;
 }
 

@@ -3,7 +3,7 @@ import { renderPage, type Html } from '../../html/page';
 
 export type InboxMessage = {
   id: number;
-  to: string[];
+  to: string;
   subject: string;
   text: string;
   /** The six-digit code in `text`, if there is one. */
@@ -35,7 +35,7 @@ function renderMessage({ to, subject, text, code, receivedAt, attachments }: Inb
   const links = attachments.map(({ filename, url }) => html`<a href="${url}" target="_blank">Open ${filename}</a>`);
   return html`<article class="card">
     <h2>${subject}</h2>
-    <p class="secondary">To ${to.join(', ')} · ${time}</p>
+    <p class="secondary">To ${to} · ${time}</p>
     ${code && html`<p class="code">${code}</p>`}
     <p class="text">${text.trim()}</p>
     ${links.length > 0 ? html`<div class="tags">${links}</div>` : ''}
