@@ -63,7 +63,9 @@ async function runDevelopmentServers(): Promise<void> {
   const stopSignal = waitForStopSignal();
   const metro = startExpo({ workspace: 'mobile', target: '--dev-client', port: metroPort, network, apiUrl });
   const preview = startExpo({ workspace: 'preview', target: '--web', port: previewPort, network, apiUrl });
-  void Promise.all([metro.ready, preview.ready]).then(() => printSummary(server, { preview: preview.url, metro: metro.url }));
+  void Promise.all([metro.ready, preview.ready]).then(() =>
+    printSummary(server, { preview: preview.url, metro: metro.url }),
+  );
 
   const failure = await Promise.race([stopSignal, metro.exited, preview.exited]);
   await Promise.all([metro.stop(), preview.stop(), server.stop()]);

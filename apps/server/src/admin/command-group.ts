@@ -38,6 +38,12 @@ export type Invocation<Options> = {
   audit(entry?: Pick<AuditEntry, 'participantId' | 'details'>): Promise<void>;
 };
 
+export type ChangeInvocation<Options> = Invocation<Options> & {
+  transaction: Queryable;
+  /** Defers what cannot be rolled back. `--dry-run` never calls `effect`. */
+  afterCommit(effect: () => Promise<void>): void;
+};
+
 type CommandDefinition<Argument> = {
   /** The verb and its arguments, such as `show <participant>`. */
   usage: string;
@@ -54,9 +60,7 @@ export type CommandGroup = {
   /** Adds a command that manages its own transactions, if it needs any. */
   addCommand<Options = object>(definition: CommandDefinition<Invocation<Options>>): void;
   /** Adds a command that runs in one transaction, which `--dry-run` rolls back. */
-  addChangeCommand<Options = object>(
-    definition: CommandDefinition<Invocation<Options> & { transaction: Queryable }>,
-  ): void;
+  addChangeCommand<Options = object>(definition: CommandDefinition<ChangeInvocation<Options>>): void;
 };
 
 const DRY_RUN_OPTION = new Option('--dry-run', 'show what would change, and change nothing');
@@ -99,6 +103,29 @@ function createAuditWriter(
   return (entry) => writeAuditEntry(database, { ...entry, action, actor, occurredAt: now });
 }
 
+async function runInTransaction<Options>(
+  command: Command,
+  definition: CommandDefinition<ChangeInvocation<Options>>,
+  invocation: Invocation<Options>,
+): Promise<Report> {
+  const effects: (() => Promise<void>)[] = [];
+  const transaction = await invocation.services.database.startTransaction().execute();
+  const audit = createAuditWriter(transaction, command, invocation);
+  const report = await definition
+    .run({ ...invocation, transaction, audit, afterCommit: (effect) => effects.push(effect) })
+    .catch(async (error: unknown) => {
+      await transaction.rollback().execute();
+      throw error;
+    });
+  if (invocation.options.dryRun) {
+    await transaction.rollback().execute();
+    return { ...report, dryRun: true };
+  }
+  await transaction.commit().execute();
+  for (const effect of effects) await effect();
+  return report;
+}
+
 /** Adds the noun `name` to `program`. */
 export function addCommandGroup(
   program: Command,
@@ -117,23 +144,11 @@ export function addCommandGroup(
     });
   }
 
-  function addChangeCommand<Options>(
-    definition: CommandDefinition<Invocation<Options> & { transaction: Queryable }>,
-  ): void {
+  function addChangeCommand<Options>(definition: CommandDefinition<ChangeInvocation<Options>>): void {
     const command = addCommand<Options>({
       ...definition,
       options: [...(definition.options ?? []), DRY_RUN_OPTION],
-      async run(invocation) {
-        const { dryRun = false } = invocation.options;
-        const transaction = await invocation.services.database.startTransaction().execute();
-        const audit = createAuditWriter(transaction, command, invocation);
-        const report = await definition.run({ ...invocation, transaction, audit }).catch(async (error: unknown) => {
-          await transaction.rollback().execute();
-          throw error;
-        });
-        await (dryRun ? transaction.rollback() : transaction.commit()).execute();
-        return dryRun ? { ...report, dryRun } : report;
-      },
+      run: (invocation) => runInTransaction(command, definition, invocation),
     });
   }
 

@@ -9,7 +9,9 @@ export type Report = Record<string, Row[] | Row | string | number | boolean>;
 
 // Participants' text must not reach the terminal as escape sequences or direction overrides.
 const CONTROL_CHARACTERS = /(?!\n)[\p{Cc}\u202a-\u202e\u2066-\u2069]/gu;
-const MAXIMUM_COLUMN_WIDTH = 60;
+const MAXIMUM_COLUMN_WIDTH = 64;
+/** Rows with more columns than this are printed one below the other. */
+const MAXIMUM_COLUMN_COUNT = 9;
 const TABLE_STYLE = { head: [], border: [], compact: true };
 
 function escapeControlCharacters(text: string): string {
@@ -45,6 +47,7 @@ function formatRows(rows: Row[]): string {
   const [firstRow] = rows;
   if (!firstRow) return 'None.';
   const keys = Object.keys(firstRow);
+  if (keys.length > MAXIMUM_COLUMN_COUNT) return rows.map(formatFields).join('\n');
   const table = new Table({ head: keys.map(formatHeading), style: TABLE_STYLE });
   for (const row of rows) table.push(keys.map((key) => wrapLines(formatCell(row[key]))));
   return table.toString();

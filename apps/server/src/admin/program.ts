@@ -1,18 +1,29 @@
 import { Command, CommanderError } from 'commander';
 import type { AdminContext } from './command-group';
+import { addAuditCommands } from './commands/audit';
 import { addBackupCommands } from './commands/backup';
+import { addConsentCommands } from './commands/consents';
 import { addContentCommands } from './commands/content';
 import { addDataCommands } from './commands/data';
+import { addFeedbackCommands, addVolunteerCommands } from './commands/feedback';
 import { addLibraryCommands } from './commands/library';
+import { addMailCommands } from './commands/mail';
+import { addParticipantCommands } from './commands/participants';
 import { addStudyCommands } from './commands/study';
 import { addTaskCommands } from './commands/tasks';
 
 const COMMAND_GROUPS = [
   addContentCommands,
   addLibraryCommands,
+  addParticipantCommands,
+  addConsentCommands,
+  addFeedbackCommands,
+  addVolunteerCommands,
+  addMailCommands,
   addStudyCommands,
   addDataCommands,
   addTaskCommands,
+  addAuditCommands,
   addBackupCommands,
 ];
 

@@ -60,7 +60,11 @@ export async function seedDemoParticipant(services: Services): Promise<{ partici
   const { database, clock } = services;
   const [firstConsent] = await enrollDemoParticipant(services);
   const { participantId, signedDate, version } = firstConsent!;
-  const storedRecords = await database.selectFrom('records').select('id').where('participantId', '=', participantId).execute();
+  const storedRecords = await database
+    .selectFrom('records')
+    .select('id')
+    .where('participantId', '=', participantId)
+    .execute();
   const storedIds = new Set(storedRecords.map(({ id }) => id));
   const range = { from: signedDate, to: addDays(toLocalDate(clock.now()), -1) };
   const records = buildDemoHistory(range, version).filter(({ id }) => !storedIds.has(id));

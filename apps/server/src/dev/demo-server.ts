@@ -51,7 +51,9 @@ export async function startDemoServer(options: DemoServerOptions): Promise<DemoS
     LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn',
   };
   // The preview runs in a browser, on another port.
-  const server = await startServer(parseConfig(environment), { middleware: [cors({ exposeHeaders: ['Retry-After'] })] });
+  const server = await startServer(parseConfig(environment), {
+    middleware: [cors({ exposeHeaders: ['Retry-After'] })],
+  });
   const inboxListener = await listen(createInboxApp(inbox.messages), { host: bindAddress, port: options.inboxPort });
   const { services } = server;
 
@@ -61,7 +63,11 @@ export async function startDemoServer(options: DemoServerOptions): Promise<DemoS
   }
 
   try {
-    const publication = { directory: resolve('study-content'), publishedAt: services.clock.now(), allowUnapproved: true };
+    const publication = {
+      directory: resolve('study-content'),
+      publishedAt: services.clock.now(),
+      allowUnapproved: true,
+    };
     await services.database.transaction().execute((transaction) => publishContent(transaction, publication));
     const demo = { ...DEMO_SIGN_IN, ...(await seedDemoParticipant(services)) };
     const inboxUrl = `http://${publicAddress}:${options.inboxPort}`;

@@ -16,7 +16,8 @@ async function createMissingDatabase(url: URL): Promise<void> {
 
 /** Creates the database that `databaseUrl` names if its server does not have it. */
 export async function ensureDatabase(databaseUrl: string): Promise<void> {
-  if (!URL.canParse(databaseUrl)) throw new Error('DATABASE_URL must have the form postgres://user:password@host/database');
+  if (!URL.canParse(databaseUrl))
+    throw new Error('DATABASE_URL must have the form postgres://user:password@host/database');
   const database = createDatabase(databaseUrl);
   try {
     await assertDatabaseReachable(database);

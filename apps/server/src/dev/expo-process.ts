@@ -14,7 +14,13 @@ export type ExpoProcess = {
   stop(): Promise<void>;
 };
 
-type ExpoOptions = { workspace: string; target: '--dev-client' | '--web'; port: number; network: Network; apiUrl: string };
+type ExpoOptions = {
+  workspace: string;
+  target: '--dev-client' | '--web';
+  port: number;
+  network: Network;
+  apiUrl: string;
+};
 
 const READY_PATTERN = /Waiting on /;
 
@@ -23,8 +29,7 @@ export function startExpo({ workspace, target, port, network, apiUrl }: ExpoOpti
   const directory = resolve('apps', workspace);
   const expoPath = createRequire(resolve(directory, 'package.json')).resolve('expo/bin/cli');
   const args = ['start', target, '--host', network.expoHost, '--port', String(port)];
-  // Expo binds to "localhost", which must resolve to the IPv4 address that is printed.
-  const child = spawn(process.execPath, ['--dns-result-order=ipv4first', expoPath, ...args], {
+  const child = spawn(process.execPath, [expoPath, ...args], {
     cwd: directory,
     stdio: ['ignore', 'pipe', 'pipe'],
     env: {
@@ -45,7 +50,9 @@ export function startExpo({ workspace, target, port, network, apiUrl }: ExpoOpti
       });
     }
   });
-  const exited = once(child, 'exit').then(([code, signal]) => `Metro in apps/${workspace} ended with ${signal ?? `code ${code}`}`);
+  const exited = once(child, 'exit').then(
+    ([code, signal]) => `Metro in apps/${workspace} ended with ${signal ?? `code ${code}`}`,
+  );
   return {
     url: `http://${network.publicAddress}:${port}`,
     ready,

@@ -9,7 +9,11 @@ export type Network = {
   expoHost: 'localhost' | 'lan';
 };
 
-export const LOOPBACK_NETWORK: Network = { bindAddress: '127.0.0.1', publicAddress: '127.0.0.1', expoHost: 'localhost' };
+export const LOOPBACK_NETWORK: Network = {
+  bindAddress: '127.0.0.1',
+  publicAddress: '127.0.0.1',
+  expoHost: 'localhost',
+};
 
 export function getLanNetwork(): Network {
   const lanInterface = Object.values(networkInterfaces())

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { serve } from '@hono/node-server';
-import type { App } from '../create-app';
+import type { Hono } from 'hono';
 
 /** Longer than the 60 s idle timeout of common load balancers, so that the balancer closes a connection first. */
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
@@ -15,7 +15,10 @@ export type Listener = {
   close(): Promise<void>;
 };
 
-export async function listen(app: App, { host, port }: { host: string; port: number }): Promise<Listener> {
+export async function listen(
+  app: Pick<Hono, 'fetch'>,
+  { host, port }: { host: string; port: number },
+): Promise<Listener> {
   const server = serve({ fetch: app.fetch, hostname: host, port }) as Server;
   server.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   await once(server, 'listening');
