@@ -119,7 +119,7 @@ async function runInTransaction<Options>(
     });
   if (invocation.options.dryRun) {
     await transaction.rollback().execute();
-    return { ...report, dryRun: true };
+    return { dryRun: 'nothing was changed; a real run would give the following', ...report };
   }
   await transaction.commit().execute();
   for (const effect of effects) await effect();
@@ -145,7 +145,7 @@ export function addCommandGroup(
   }
 
   function addChangeCommand<Options>(definition: CommandDefinition<ChangeInvocation<Options>>): void {
-    const command = addCommand<Options>({
+    const command: Command = addCommand<Options>({
       ...definition,
       options: [...(definition.options ?? []), DRY_RUN_OPTION],
       run: (invocation) => runInTransaction(command, definition, invocation),

@@ -12,6 +12,7 @@ const CONTROL_CHARACTERS = /(?!\n)[\p{Cc}\u202a-\u202e\u2066-\u2069]/gu;
 const MAXIMUM_COLUMN_WIDTH = 64;
 /** Rows with more columns than this are printed one below the other. */
 const MAXIMUM_COLUMN_COUNT = 9;
+const UPPERCASE_WORDS = /^ms\b|(?<=^has )ms$|\b(irb|pdf|url|[a-z])\b/g;
 const TABLE_STYLE = { head: [], border: [], compact: true };
 
 function escapeControlCharacters(text: string): string {
@@ -19,7 +20,9 @@ function escapeControlCharacters(text: string): string {
 }
 
 function formatHeading(key: string): string {
-  const words = key.replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`);
+  const words = key
+    .replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`)
+    .replace(UPPERCASE_WORDS, (word) => word.toUpperCase());
   return words.charAt(0).toUpperCase() + words.slice(1);
 }
 

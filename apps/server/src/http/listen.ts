@@ -2,12 +2,13 @@ import { once } from 'node:events';
 import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { serve } from '@hono/node-server';
-import type { Hono } from 'hono';
 
 /** Longer than the 60 s idle timeout of common load balancers, so that the balancer closes a connection first. */
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 const DRAIN_TIMEOUT_MS = 20_000;
 const IDLE_CHECK_INTERVAL_MS = 50;
+
+type Application = Pick<Parameters<typeof serve>[0], 'fetch'>;
 
 export type Listener = {
   url: string;
@@ -15,10 +16,7 @@ export type Listener = {
   close(): Promise<void>;
 };
 
-export async function listen(
-  app: Pick<Hono, 'fetch'>,
-  { host, port }: { host: string; port: number },
-): Promise<Listener> {
+export async function listen(app: Application, { host, port }: { host: string; port: number }): Promise<Listener> {
   const server = serve({ fetch: app.fetch, hostname: host, port }) as Server;
   server.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   await once(server, 'listening');

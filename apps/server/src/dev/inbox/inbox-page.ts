@@ -32,13 +32,15 @@ const HEAD = html`<meta http-equiv="refresh" content="5" />
 
 function renderMessage({ to, subject, text, code, receivedAt, attachments }: InboxMessage): Html {
   const time = new Date(receivedAt).toLocaleTimeString('en-US', { timeStyle: 'short' });
+  const paragraphs = text
+    .trim()
+    .split('\n\n')
+    .map((paragraph) => html`<p class="${paragraph === code ? 'code' : 'text'}">${paragraph}</p>`);
   const links = attachments.map(({ filename, url }) => html`<a href="${url}" target="_blank">Open ${filename}</a>`);
   return html`<article class="card">
     <h2>${subject}</h2>
     <p class="secondary">To ${to} · ${time}</p>
-    ${code && html`<p class="code">${code}</p>`}
-    <p class="text">${text.trim()}</p>
-    ${links.length > 0 ? html`<div class="tags">${links}</div>` : ''}
+    ${paragraphs} ${links.length > 0 ? html`<div class="tags">${links}</div>` : ''}
   </article>`;
 }
 
