@@ -1,4 +1,3 @@
-import type { EventKind } from '@daymark/domain';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useAccountStore, useIsCollectionPaused } from '../../data';
@@ -7,11 +6,9 @@ import { EventForm } from './event-form';
 import { EventKindPicker } from './event-kind-picker';
 import { findEvent } from './event-repository';
 import { PausedBanner } from './paused-banner';
+import type { EventRoutes } from './routes';
 
-/** With `eventId` it edits an event. Otherwise it logs a new one, and first asks for `kind` if that is absent. */
-export type EventEditorParams = { eventId?: string; kind?: EventKind } | undefined;
-
-export function EventEditorScreen({ route: { params } }: StaticScreenProps<EventEditorParams>): ReactElement {
+export function EventEditorScreen({ route: { params } }: StaticScreenProps<EventRoutes['EventEditor']>): ReactElement {
   const navigation = useNavigation();
   const store = useAccountStore();
   const [event] = useState(() => findEvent(store, params?.eventId));

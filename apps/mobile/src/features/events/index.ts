@@ -1,2 +1,12 @@
+import { EventEditorScreen } from './event-editor-screen';
+import { EventLogScreen } from './event-log-screen';
+import { RelapseChecklistScreen } from './relapse-checklist-screen';
+
+export { useEvents } from './event-repository';
 export type { EventRoutes } from './routes';
-export const eventScreens = {};
+
+export const eventScreens = {
+  EventLog: { component: EventLogScreen },
+  EventEditor: { component: EventEditorScreen },
+  RelapseChecklist: { component: RelapseChecklistScreen },
+};

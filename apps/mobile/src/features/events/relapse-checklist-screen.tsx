@@ -2,7 +2,6 @@ import {
   CHECKLIST_ANSWER_LABELS,
   CHECKLIST_ANSWERS,
   RELAPSE_CHECKLIST_ITEMS,
-  type LocalDate,
   type RelapseChecklist,
 } from '@daymark/domain';
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
@@ -12,10 +11,8 @@ import { Banner, Button, Card, InlineError, Screen, SegmentedControl, showToast,
 import { CareGuidance } from './care-guidance';
 import { findEvent, findRelapseOnDate, SAVE_ERROR_TEXT, saveEvent } from './event-repository';
 import { PausedBanner } from './paused-banner';
+import type { EventRoutes } from './routes';
 import { useDiscardConfirmation } from './use-discard-confirmation';
-
-/** `eventId` names a logged relapse. Without it, saving uses or creates the relapse of `date`, today by default. */
-export type RelapseChecklistParams = { eventId?: string; date?: LocalDate } | undefined;
 
 const EMPTY_CHECKLIST: RelapseChecklist = {
   lastedOver24Hours: null,
@@ -24,7 +21,9 @@ const EMPTY_CHECKLIST: RelapseChecklist = {
 };
 const ANSWER_OPTIONS = CHECKLIST_ANSWERS.map((value) => ({ value, label: CHECKLIST_ANSWER_LABELS[value] }));
 
-export function RelapseChecklistScreen({ route: { params } }: StaticScreenProps<RelapseChecklistParams>): ReactElement {
+export function RelapseChecklistScreen({
+  route: { params },
+}: StaticScreenProps<EventRoutes['RelapseChecklist']>): ReactElement {
   const navigation = useNavigation();
   const store = useAccountStore();
   const today = useToday();
