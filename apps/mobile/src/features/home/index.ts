@@ -1,3 +1,2 @@
-export function HomeScreen(): null {
-  return null;
-}
+export { HomeScreen } from './home-screen';
+export { getHomeSummary } from './home-summary';

@@ -1,3 +1,6 @@
+import { ReminderScreen } from './reminder-screen';
+
 export type { ReminderRoutes } from './routes';
-export const reminderScreens = {};
-export function useReminder(): void {}
+export { useReminder } from './use-reminder';
+
+export const reminderScreens = { Reminder: { component: ReminderScreen } };

@@ -1,2 +1,8 @@
+import { SurveyScreen } from './survey-screen';
+
+export { DiscardedDraftNotice } from './discarded-draft-notice';
 export type { SurveyRoutes } from './routes';
-export const surveyScreens = {};
+export { getSurveyStatus, useSurveyStatus, type SurveyStatus } from './survey-status';
+export { useDraftAnswerCount } from './use-draft-answer-count';
+
+export const surveyScreens = { Survey: { component: SurveyScreen } };
