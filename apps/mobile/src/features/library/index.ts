@@ -1,3 +1,3 @@
-export function LibraryScreen(): null {
-  return null;
-}
+export { LibraryScreen } from './library-screen';
+export { StarterPageRow, useStarterPage } from './starter-page';
+export { useOpenLibraryPage } from './use-open-library-page';

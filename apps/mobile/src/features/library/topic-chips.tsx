@@ -1,0 +1,46 @@
+import type { LibraryTopic } from '@daymark/domain';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Chip, SPACING } from '../../ui';
+
+type TopicChipsProps = {
+  topics: LibraryTopic[];
+  selectedId: string | undefined;
+  onSelect(topicId: string | undefined): void;
+};
+
+/** The selected topic moves to the front, and the row starts over, so that the selection is always in view. */
+export function TopicChips({ topics, selectedId, onSelect }: TopicChipsProps): ReactElement {
+  const orderedTopics = [
+    ...topics.filter(({ id }) => id === selectedId),
+    ...topics.filter(({ id }) => id !== selectedId),
+  ];
+  return (
+    <ScrollView
+      key={selectedId}
+      horizontal
+      role="radiogroup"
+      aria-label="Topic"
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.row}
+      contentContainerStyle={styles.chips}
+    >
+      <Chip
+        role="radio"
+        label="All"
+        accessibilityLabel="All topics"
+        isSelected={!selectedId}
+        onPress={() => onSelect(undefined)}
+      />
+      {orderedTopics.map(({ id, label }) => (
+        <Chip key={id} role="radio" label={label} isSelected={id === selectedId} onPress={() => onSelect(id)} />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { marginHorizontal: -SPACING.xl },
+  chips: { gap: SPACING.sm, paddingHorizontal: SPACING.xl },
+});
