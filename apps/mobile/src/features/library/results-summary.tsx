@@ -49,7 +49,8 @@ export function ResultsSummary({ counts, contentType, onChangeContentType }: Res
       />
       <Sheet title="Type of page" isVisible={isFilterOpen} onClose={() => setIsFilterOpen(false)}>
         <RadioGroup
-          accessibilityLabel="Type of page"
+          label="Type of page"
+          isLabelHidden
           options={options}
           value={contentType ?? 'all'}
           onChange={(value) => {
