@@ -2,13 +2,13 @@ import { execFileSync } from 'node:child_process';
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { buildProviderReport, renderProviderReportHtml } from '@daymark/domain';
-import { chromium } from 'playwright-core';
 import {
   buildEmptyReportInput,
   buildEvent,
   buildEvents,
   buildFullReportInput,
 } from '../../packages/domain/src/reports/testing/report-input';
+import { launchChromium } from '../screenshots/chromium';
 
 const OUTPUT_DIRECTORY = join(__dirname, '../../artifacts/provider-report');
 const LONG_NAME = 'María de los Ángeles Nguyễn Featherstonehaugh-Wolfeschlegelsteinhausen y Fernández de Córdoba';
@@ -17,7 +17,7 @@ const DISCLAIMER = 'Self-reported and not clinically validated.';
 let browser;
 beforeAll(async () => {
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
-  browser = await chromium.launch({ executablePath: '/usr/bin/chromium' });
+  browser = await launchChromium();
 });
 afterAll(() => browser.close());
 
