@@ -7,7 +7,7 @@ import {
   buildEvent,
   buildEvents,
   buildFullReportInput,
-} from '../../packages/domain/src/reports/testing/report-input';
+} from '@daymark/domain/src/reports/testing/report-input';
 import { launchChromium } from '../screenshots/chromium';
 
 const OUTPUT_DIRECTORY = join(__dirname, '../../artifacts/provider-report');
