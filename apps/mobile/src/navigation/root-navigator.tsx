@@ -1,9 +1,19 @@
-import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
-import { useMemo, type ReactElement } from 'react';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+  type Theme,
+} from '@react-navigation/native';
+import { useEffect, useMemo, type ReactElement } from 'react';
 import { useEnrollmentStage } from '../data';
 import { EnrollmentNavigator } from '../features/enrollment';
+import { usePlatform } from '../platform/ports/platform-context';
 import { useTheme } from '../ui';
 import { ParticipantNavigator } from './participant-navigator';
+
+/** plugins/with-main-activity.js turns Health Connect's request for the privacy policy into this URL. */
+const PRIVACY_POLICY_URL = 'daymark://privacy-policy';
 
 function useNavigationTheme(): Theme {
   const { colorScheme, colors } = useTheme();
@@ -16,8 +26,14 @@ function useNavigationTheme(): Theme {
 
 export function RootNavigator(): ReactElement {
   const stage = useEnrollmentStage();
+  const { links } = usePlatform();
+  const navigation = useNavigationContainerRef();
+  useEffect(
+    () => links.subscribeToIncomingUrls((url) => url === PRIVACY_POLICY_URL && navigation.navigate('PrivacyPolicy')),
+    [links, navigation],
+  );
   return (
-    <NavigationContainer key={stage} theme={useNavigationTheme()}>
+    <NavigationContainer key={stage} ref={navigation} theme={useNavigationTheme()}>
       {stage === 'active' ? <ParticipantNavigator /> : <EnrollmentNavigator />}
     </NavigationContainer>
   );

@@ -5,4 +5,6 @@ export interface LinkOpener {
   openExternal(url: string): Promise<void>;
   /** Opens this app's page in the system settings. */
   openAppSettings(): Promise<void>;
+  /** Calls `listener` with each URL that opens this app; the first subscriber also gets the one that launched it. */
+  subscribeToIncomingUrls(listener: (url: string) => void): () => void;
 }
