@@ -14,6 +14,7 @@ export * from './hooks/use-local-time';
 export * from './hooks/use-session';
 export * from './hooks/use-withdrawal-status';
 export * from './records/daily-surveys';
+export { listRecordChanges } from './records/record-changes';
 export { getRecord, listRecords, type RecordQuery } from './records/record-repository';
 export { saveRecord, saveRecords, type NewRecord } from './records/save-record';
 export { countPendingRecords, listRejectedRecords, type RejectedRecord } from './records/upload-queue';
