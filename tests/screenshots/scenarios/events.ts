@@ -59,4 +59,15 @@ export const scenarios: Scenario[] = [
       await context.press('Yes', /over 24 hours/);
     },
   },
+  {
+    route: 'RelapseChecklist',
+    state: 'saved',
+    account: 'new',
+    async run(context) {
+      await openNewEvent(context, 'Possible relapse');
+      await context.press('Save');
+      await context.press('Save to event log');
+      await context.waitForText('here is when to get help');
+    },
+  },
 ];

@@ -1,7 +1,7 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useAccountStore, useIsCollectionPaused } from '../../data';
-import { Button, Screen } from '../../ui';
+import { Screen } from '../../ui';
 import { EventForm } from './event-form';
 import { EventKindPicker } from './event-kind-picker';
 import { findEvent } from './event-repository';
@@ -18,17 +18,7 @@ export function EventEditorScreen({ route: { params } }: StaticScreenProps<Event
 
   if (kind && !isPaused) return <EventForm initialKind={kind} event={event} />;
   return (
-    <Screen
-      title="Log an event"
-      onBack={navigation.goBack}
-      action={
-        <Button
-          variant="inline"
-          label="Event log"
-          onPress={() => navigation.navigate('EventLog', undefined, { pop: true })}
-        />
-      }
-    >
+    <Screen title="Log an event" onBack={navigation.goBack}>
       {isPaused ? <PausedBanner /> : <EventKindPicker onSelect={setKind} />}
     </Screen>
   );

@@ -51,9 +51,11 @@ export function EventForm({ initialKind, event }: EventFormProps): ReactElement 
     } catch {
       return setSaveError(SAVE_ERROR_TEXT);
     }
+    if (values.kind === 'possibleRelapse' && event?.kind !== 'possibleRelapse') {
+      return leaveWithoutConfirmation(StackActions.replace('RelapseChecklist', { eventId }));
+    }
     showToast('Saved to your event log');
-    const isNewRelapse = values.kind === 'possibleRelapse' && event?.kind !== 'possibleRelapse';
-    leaveWithoutConfirmation(isNewRelapse ? StackActions.replace('RelapseChecklist', { eventId }) : StackActions.pop());
+    leaveWithoutConfirmation(StackActions.pop());
   });
 
   function changeKind(newKind: EventKind): void {

@@ -125,6 +125,7 @@ describe('the relapse checklist', () => {
     await app.press(/^Relapse checklist/);
     fireEvent.press(within(screen.getByLabelText(/over 24 hours\?/)).getByRole('radio', { name: 'No' }));
     await app.press('Save to event log');
+    await app.press('Done');
     await app.press('Save');
 
     expect(listEvents(app.store)).toMatchObject([{ checklist: { lastedOver24Hours: 'no' } }]);

@@ -4,10 +4,10 @@ import {
   RELAPSE_CHECKLIST_ITEMS,
   type RelapseChecklist,
 } from '@daymark/domain';
-import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useAccountStore, useIsCollectionPaused, useToday } from '../../data';
-import { Banner, Button, Card, InlineError, Screen, SegmentedControl, showToast, Text } from '../../ui';
+import { Banner, Button, Card, InlineError, Screen, SegmentedControl, formatMonthDay, Text } from '../../ui';
 import { CareGuidance } from './care-guidance';
 import { findEvent, findRelapseOnDate, SAVE_ERROR_TEXT, saveEvent } from './event-repository';
 import { PausedBanner } from './paused-banner';
@@ -33,7 +33,8 @@ export function RelapseChecklistScreen({
   const savedChecklist = event?.checklist ?? EMPTY_CHECKLIST;
   const [checklist, setChecklist] = useState(savedChecklist);
   const [saveError, setSaveError] = useState<string | null>(null);
-  const { discardDialog, leaveWithoutConfirmation } = useDiscardConfirmation(!isPaused && checklist !== savedChecklist);
+  const [isSaved, setIsSaved] = useState(false);
+  const { discardDialog } = useDiscardConfirmation(!isPaused && !isSaved && checklist !== savedChecklist);
 
   function saveChecklist(): void {
     try {
@@ -41,12 +42,26 @@ export function RelapseChecklistScreen({
     } catch {
       return setSaveError(SAVE_ERROR_TEXT);
     }
-    showToast('Saved to your event log');
-    leaveWithoutConfirmation(StackActions.pop());
+    setIsSaved(true);
+  }
+
+  // The guidance is below the questions too, but Save can be pressed without scrolling to it.
+  if (isSaved) {
+    return (
+      <Screen
+        key="saved"
+        title="Saved to your event log"
+        subtitle="Your answers will be on your provider report. Nobody is told about them, so here is when to get help."
+        footer={<Button label="Done" onPress={navigation.goBack} />}
+      >
+        <CareGuidance />
+      </Screen>
+    );
   }
 
   return (
     <Screen
+      eyebrow={event && `Possible relapse logged for ${formatMonthDay(event.date)}`}
       title="Relapse checklist"
       subtitle="Three things that your care team will ask. This can’t tell whether you are having a relapse."
       onClose={navigation.goBack}
