@@ -20,7 +20,7 @@ export const RELAPSE_CHECKLIST_ITEMS: ChecklistItem[] = [
   },
 ];
 
-export const CHECKLIST_ANSWER_LABELS: Record<ChecklistAnswer, string> = { yes: 'Yes', no: 'No', unsure: 'Not sure' };
+export const CHECKLIST_ANSWER_LABELS: Record<ChecklistAnswer, string> = { yes: 'Yes', no: 'No', unsure: 'Unsure' };
 
 /** Restates the answers without interpreting them. Returns null if all were skipped. */
 export function describeRelapseChecklist(checklist: RelapseChecklist): string | null {
