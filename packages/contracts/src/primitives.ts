@@ -31,9 +31,11 @@ export const localDateSchema = z
 
 export const localTimeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'must match HH:mm');
 
+/** Digits below a millisecond are cut off, because PostgreSQL would round them, possibly out of the range. */
 export const timestampSchema = z.iso
   .datetime()
   .max(30)
+  .overwrite((text) => text.replace(/(\.\d{3})\d+/, '$1'))
   .refine((text) => text >= '1900' && text < '2200', 'must be a UTC timestamp from 1900 to 2199');
 
 export const timeZoneSchema = z.string().regex(/^[\w+:/-]{1,64}$/, 'must be a time zone name');

@@ -21,7 +21,7 @@ const KNOWN_PREFIXES = [
 ];
 
 /** Refuses a wrong directory or a misplaced file, either of which would otherwise be reported as "no changes". */
-async function assertContentLayout(directory: string): Promise<void> {
+async function listContentPaths(directory: string): Promise<string[]> {
   const isDirectory = await stat(directory).then(
     (entry) => entry.isDirectory(),
     () => false,
@@ -32,6 +32,7 @@ async function assertContentLayout(directory: string): Promise<void> {
   if (paths.length === 0) throw new Error(`${directory}: has no content; ${expectation}`);
   const unknownPath = paths.find((path) => !KNOWN_PREFIXES.some((prefix) => path.startsWith(prefix)));
   if (unknownPath) throw new Error(`${join(directory, unknownPath)}: is not in a content location; ${expectation}`);
+  return paths;
 }
 
 type PublishOptions = Omit<Publication, 'transaction'> & { directory: string };
@@ -44,7 +45,7 @@ export async function publishContent(
   transaction: Queryable,
   { directory, ...options }: PublishOptions,
 ): Promise<ContentChange[]> {
-  await assertContentLayout(directory);
+  const paths = await listContentPaths(directory);
   await transaction.selectFrom('contentState').select('revision').forUpdate().execute();
 
   const changes: ContentChange[] = [];
@@ -64,5 +65,8 @@ export async function publishContent(
   await publishKind(ANNOUNCEMENT_KIND, publishAnnouncement);
   await publishKind(INFORMATION_KIND, publishInformation);
   if (changes.length > 0) await transaction.updateTable('contentState').set({ revision: randomUUID() }).execute();
-  return [...changes, ...(await publishLibraryContent(transaction, directory))];
+  if (paths.some((path) => path.startsWith(LIBRARY_PREFIX))) {
+    changes.push(...(await publishLibraryContent(transaction, directory)));
+  }
+  return changes;
 }
