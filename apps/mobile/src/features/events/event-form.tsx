@@ -17,7 +17,7 @@ import { EventKindPicker } from './event-kind-picker';
 import { EVENT_KIND_PRESENTATIONS } from './event-kinds';
 import { findEvent, SAVE_ERROR_TEXT, saveEvent } from './event-repository';
 import { SavedEventActions } from './saved-event-actions';
-import { useDiscardConfirmation } from './use-discard-confirmation';
+import { useDiscardConfirmation } from '../../ui/screen/use-discard-confirmation';
 
 const eventFormSchema = z
   .object({

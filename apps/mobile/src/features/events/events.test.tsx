@@ -99,7 +99,7 @@ describe('the event log', () => {
   it('takes no new event while an amended consent is unsigned', async () => {
     await openEventLog({ account: { reconsentStudyIds: ['main'] } });
 
-    expect(await screen.findByText('New events are paused')).toBeOnTheScreen();
+    expect(await screen.findByText('New entries are paused')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Log an event' })).toBeNull();
   });
 });

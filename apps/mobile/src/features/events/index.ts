@@ -3,6 +3,7 @@ import { EventLogScreen } from './event-log-screen';
 import { RelapseChecklistScreen } from './relapse-checklist-screen';
 
 export { useEvents } from './event-repository';
+export { PausedBanner } from './paused-banner';
 export type { EventRoutes } from './routes';
 
 export const eventScreens = {

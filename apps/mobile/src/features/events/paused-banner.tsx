@@ -4,8 +4,8 @@ import { Banner } from '../../ui';
 export function PausedBanner(): ReactElement {
   return (
     <Banner
-      title="New events are paused"
-      message="The study’s consent has changed. Review it on Home to log events again."
+      title="New entries are paused"
+      message="The study’s consent has changed. Review it on Home to add entries again."
     />
   );
 }

@@ -12,7 +12,7 @@ import { CareGuidance } from './care-guidance';
 import { findEvent, findRelapseOnDate, SAVE_ERROR_TEXT, saveEvent } from './event-repository';
 import { PausedBanner } from './paused-banner';
 import type { EventRoutes } from './routes';
-import { useDiscardConfirmation } from './use-discard-confirmation';
+import { useDiscardConfirmation } from '../../ui/screen/use-discard-confirmation';
 
 const EMPTY_CHECKLIST: RelapseChecklist = {
   lastedOver24Hours: null,

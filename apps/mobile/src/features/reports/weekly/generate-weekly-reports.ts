@@ -13,10 +13,10 @@ import {
   getRecord,
   isCollectionPaused,
   listDailySurveys,
+  listRecordChanges,
   saveRecord,
   type AccountStore,
 } from '../../../data';
-import { listRecordChanges } from '../../../data/records/record-changes';
 
 /** How far the last run got, so that the next one reads only what has changed. */
 type GenerationState = { lastWeekStart: LocalDate | null; surveyPosition: number; reportPosition: number };

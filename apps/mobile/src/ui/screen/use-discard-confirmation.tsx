@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
-import { ConfirmDialog } from '../../ui';
+import { ConfirmDialog } from '../components/sheet';
 
 type DiscardConfirmation = { discardDialog: ReactElement; leaveWithoutConfirmation(action: NavigationAction): void };
 
