@@ -12,8 +12,7 @@ export function ComparisonCountdownCard({ surveyCount }: { surveyCount: number }
           {formatCount(remainingDayCount, 'more day')} until your first comparison
         </Text>
         <Text variant="caption" color="textSecondary">
-          With {MINIMUM_SHARED_DAY_COUNT} days of answers, Trends shows what moves together. They don’t need to be in a
-          row.
+          Trends needs {MINIMUM_SHARED_DAY_COUNT} days of answers to show what moves together. Gaps are fine.
         </Text>
       </Stack>
       <SegmentedProgress

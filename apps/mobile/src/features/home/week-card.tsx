@@ -1,8 +1,7 @@
 import { getLibraryTopic, MINIMUM_WEEKLY_SURVEY_COUNT, type LocalDate } from '@daymark/domain';
-import { useNavigation } from '@react-navigation/native';
-import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactElement } from 'react';
-import { Card, Divider, formatWeekday, ListRow, Row, SeverityCell, SPACING, Stack, Text, WeekRow } from '../../ui';
+import { Card, Divider, formatWeekday, Row, SeverityCell, SPACING, Stack, Text, WeekRow } from '../../ui';
+import { StarterPageRow } from '../library';
 import type { HomeSummary, SymptomComparison } from './home-summary';
 
 function ComparisonRow({ label, score, earlierMean }: Omit<SymptomComparison, 'key'>): ReactElement {
@@ -23,8 +22,7 @@ function ComparisonRow({ label, score, earlierMean }: Omit<SymptomComparison, 'k
 
 /** This week's days, and the latest answers beside the days before them. */
 export function WeekCard({ today, summary }: { today: LocalDate; summary: HomeSummary }): ReactElement {
-  const navigation = useNavigation();
-  const { latest, weekDays, hasEntries } = summary;
+  const { latest, weekDays, hasEntries, joinDate } = summary;
   const highest = latest?.symptoms[0];
 
   if (!latest || !highest) {
@@ -38,26 +36,26 @@ export function WeekCard({ today, summary }: { today: LocalDate; summary: HomeSu
             Answer on {MINIMUM_WEEKLY_SURVEY_COUNT} days of a week to get a report.
           </Text>
         </Stack>
-        <WeekRow accessibilityLabel="This week" days={weekDays} today={today} />
+        <WeekRow accessibilityLabel="This week" days={weekDays} today={today} firstDate={joinDate} />
       </Card>
     );
   }
 
   const day = latest.date === today ? 'today' : `on ${formatWeekday(latest.date)}`;
   const hasSymptom = highest.score > 0;
-  const comparisons = latest.symptoms.filter(({ score }) => score > 0);
+  const comparisons = latest.date === today ? latest.symptoms.filter(({ score }) => score > 0) : [];
   return (
     <Card isFlush>
       <Stack style={{ padding: SPACING.xl }}>
         <Stack gap="xs">
           <Text variant="captionStrong" color="textSecondary">
-            This week: {highest.label.toLowerCase()}
+            This week
           </Text>
           <Text role="heading" variant="headline">
-            {hasSymptom ? `${highest.label} stood out ${day}` : `Every score was 0 ${day}`}
+            {hasSymptom ? `${highest.label} bothered you most ${day}` : `Every score was 0 ${day}`}
           </Text>
         </Stack>
-        <WeekRow accessibilityLabel={`${highest.label} this week`} days={weekDays} today={today} />
+        <WeekRow accessibilityLabel={`${highest.label} this week`} days={weekDays} today={today} firstDate={joinDate} />
         {comparisons.some(({ earlierMean }) => earlierMean !== null) && (
           <>
             <Divider />
@@ -70,13 +68,7 @@ export function WeekCard({ today, summary }: { today: LocalDate; summary: HomeSu
       {hasSymptom && (
         <>
           <Divider />
-          <ListRow
-            icon={BookOpen}
-            title={`Read about ${highest.label.toLowerCase()}`}
-            onPress={() =>
-              navigation.navigate('Tabs', { screen: 'Library', params: { topic: getLibraryTopic(highest.key) } })
-            }
-          />
+          <StarterPageRow topic={getLibraryTopic(highest.key)} eyebrow={`Read about ${highest.label.toLowerCase()}`} />
         </>
       )}
     </Card>

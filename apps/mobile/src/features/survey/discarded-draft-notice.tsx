@@ -7,8 +7,7 @@ import { DISCARDED_DRAFT_DATES, dismissDiscardNotice } from './survey-drafts';
 export function DiscardedDraftNotice({ surveyId }: { surveyId: string }): ReactElement | null {
   const store = useAccountStore();
   const date = useStoredValue(DISCARDED_DRAFT_DATES)[surveyId];
-  const message =
-    date && `Your unfinished answers from ${formatWeekdayDate(date)} were cleared. Each day starts fresh.`;
+  const message = date && `Your unfinished answers from ${formatWeekdayDate(date)} were cleared.`;
   useAnnouncement(message);
   if (!message) return null;
 

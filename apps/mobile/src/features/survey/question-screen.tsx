@@ -5,7 +5,7 @@ import Moon from 'lucide-react-native/icons/moon';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
 import { useToday } from '../../data';
-import { Banner, Button, formatShortDate, formatTime, formatWeekdayDate, InlineError, Screen } from '../../ui';
+import { Banner, Button, formatShortDate, formatTime, formatWeekdayDate, InlineError, Row, Screen } from '../../ui';
 import { AnswerInput } from './answer-input';
 import { DiscardedDraftNotice } from './discarded-draft-notice';
 import type { DraftAtoms } from './draft-atoms';
@@ -60,12 +60,20 @@ export function QuestionScreen(options: SurveyFlowOptions): ReactElement {
       footer={
         <>
           <FlowError atoms={atoms} />
-          <Button
-            variant="text"
-            label={flow.isLastQuestion ? 'Skip and save' : 'Skip this question'}
-            onPress={flow.skipQuestion}
-          />
-          <Button label={flow.isLastQuestion ? 'Save' : 'Next'} onPress={flow.confirmAnswer} />
+          <Row isStackedAtLargeText>
+            <Button
+              variant="secondary"
+              label="Skip"
+              accessibilityLabel={flow.isLastQuestion ? 'Skip and save' : 'Skip this question'}
+              style={{ flexGrow: 1 }}
+              onPress={flow.skipQuestion}
+            />
+            <Button
+              label={flow.isLastQuestion ? 'Save' : 'Next'}
+              style={{ flexGrow: 4 }}
+              onPress={flow.confirmAnswer}
+            />
+          </Row>
         </>
       }
     >

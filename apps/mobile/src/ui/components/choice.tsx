@@ -109,7 +109,7 @@ const MARK_SIZE = 28;
 
 const useStyles = createStyleHook(({ colors }) => ({
   row: {
-    minHeight: TARGET_SIZES.row,
+    minHeight: TARGET_SIZES.button,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,

@@ -37,17 +37,27 @@ type WeekRowProps = {
   days: WeekDay[];
   /** Marks this date, and draws the dates after it as blank. */
   today?: LocalDate;
+  /** The dates before it, such as those before joining, are blank too: they were not missed. */
+  firstDate?: LocalDate | null;
 };
 
 function describeDay({ date, score }: WeekDay): string {
   return `${formatWeekday(date)} ${score ?? 'no answer'}`;
 }
 
-function DayCell({ date, score, today }: WeekDay & { today?: LocalDate }): ReactElement {
+function DayCell({
+  score,
+  isToday,
+  isBlank,
+}: {
+  score: number | null;
+  isToday: boolean;
+  isBlank: boolean;
+}): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  if (score !== null || !today || date < today) return <SeverityCell score={score} style={styles.dayCell} />;
-  if (date > today) return <View style={[styles.cell, styles.dayCell, styles.futureCell]} />;
+  if (isBlank) return <View style={[styles.cell, styles.dayCell, styles.blankCell]} />;
+  if (score !== null || !isToday) return <SeverityCell score={score} style={styles.dayCell} />;
   return (
     <View style={[styles.cell, styles.dayCell, styles.todayCell]}>
       <Svg width={24} height={16} viewBox="0 0 24 16">
@@ -59,19 +69,21 @@ function DayCell({ date, score, today }: WeekDay & { today?: LocalDate }): React
 }
 
 /** The row of seven day cells. */
-export function WeekRow({ accessibilityLabel, days, today }: WeekRowProps): ReactElement {
+export function WeekRow({ accessibilityLabel, days, today, firstDate }: WeekRowProps): ReactElement {
   const styles = useStyles();
-  const pastDays = days.filter(({ date }) => !today || date <= today);
+  const shownDays = days.filter(
+    ({ date, score }) => score !== null || (date >= (firstDate ?? date) && date <= (today ?? date)),
+  );
   return (
     <View
       accessible
       role="img"
-      aria-label={`${accessibilityLabel}: ${pastDays.map(describeDay).join(', ')}`}
+      aria-label={`${accessibilityLabel}: ${shownDays.map(describeDay).join(', ')}`}
       style={styles.week}
     >
       {days.map((day) => (
         <View key={day.date} style={styles.day}>
-          <DayCell {...day} today={today} />
+          <DayCell score={day.score} isToday={day.date === today} isBlank={!shownDays.includes(day)} />
           <Text
             variant={day.date === today ? 'captionStrong' : 'caption'}
             color={day.date === today ? 'primary' : 'textSecondary'}
@@ -98,6 +110,6 @@ const useStyles = createStyleHook(({ colors, isLargeText }) => ({
   week: { flexDirection: 'row', gap: isLargeText ? SPACING.xs : 6 },
   day: { flex: 1, gap: SPACING.xs },
   dayCell: { minWidth: 0, minHeight: 44 },
-  futureCell: { borderColor: colors.surfaceMuted, backgroundColor: colors.surfaceMuted },
+  blankCell: { borderColor: colors.surfaceMuted, backgroundColor: colors.surfaceMuted },
   todayCell: { borderWidth: 2, borderColor: colors.primary, backgroundColor: colors.primaryContainer },
 }));

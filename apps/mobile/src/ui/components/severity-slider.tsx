@@ -1,14 +1,15 @@
 import { MAXIMUM_SLIDER_VALUE } from '@daymark/domain';
+import type { LucideIcon } from 'lucide-react-native';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { usePlatform } from '../../platform/ports/platform-context';
 import { getSeverityColors } from '../theme/colors';
 import { createStyleHook, useTheme } from '../theme/theme';
-import { RADII, SPACING, TARGET_SIZES } from '../theme/tokens';
+import { ICON_SIZES, RADII, SPACING, TARGET_SIZES } from '../theme/tokens';
+import { getTypeStyle } from '../theme/typography';
 import { Card } from './card';
-import { Icon } from './icon';
 import { Row } from './stack';
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -18,6 +19,9 @@ const SCORES = Array.from({ length: MAXIMUM_SLIDER_VALUE + 1 }, (_, score) => sc
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const FIRST_BAR_HEIGHT = 22;
 const BAR_HEIGHT_STEP = 4;
+
+/** On a shorter screen the step buttons go beside the numeral, so that they are reached without scrolling. */
+const MINIMUM_TALL_SCREEN_HEIGHT = 760;
 
 type BarProps = { score: number; isSelected: boolean; onPress(): void };
 
@@ -47,6 +51,36 @@ function Bar({ score, isSelected, onPress }: BarProps): ReactElement {
   );
 }
 
+type StepButtonProps = { label: string; icon: LucideIcon; isDisabled: boolean; onPress(): void };
+
+function StepButton({ label, icon: Glyph, isDisabled, onPress }: StepButtonProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <Touchable role="button" aria-label={label} disabled={isDisabled} onPress={onPress} style={styles.stepper}>
+      <Glyph color={colors.primary} size={ICON_SIZES.large} strokeWidth={3} />
+    </Touchable>
+  );
+}
+
+/** Repeats what the slider tells a screen reader. Its height is the same with and without a value. */
+function Readout({ value }: { value: number | null }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={styles.readout}>
+      {value === null ? (
+        <Text variant="bodyStrong" color="textSecondary" align="center" maximumScale={1.3}>
+          Tap a number
+        </Text>
+      ) : (
+        <Text variant="display" isTabular>
+          {value}
+        </Text>
+      )}
+    </View>
+  );
+}
+
 type SeveritySliderProps = {
   accessibilityLabel: string;
   /** Null until the participant chooses. */
@@ -66,6 +100,8 @@ export function SeveritySlider({
 }: SeveritySliderProps): ReactElement {
   const styles = useStyles();
   const { haptics } = usePlatform();
+  const { isLargeText } = useTheme();
+  const isCompact = useWindowDimensions().height < MINIMUM_TALL_SCREEN_HEIGHT || isLargeText;
 
   function selectScore(score: number): void {
     const limitedScore = Math.min(Math.max(score, 0), MAXIMUM_SLIDER_VALUE);
@@ -76,16 +112,20 @@ export function SeveritySlider({
   const stepScore = (step: number): void => selectScore((value ?? 0) + step);
   const dragProps = useHorizontalDrag((fraction) => selectScore(Math.floor(fraction * SCORES.length)));
 
+  const decreaseButton = (
+    <StepButton label="Decrease" icon={Minus} isDisabled={value === 0} onPress={() => stepScore(-1)} />
+  );
+  const increaseButton = (
+    <StepButton label="Increase" icon={Plus} isDisabled={value === MAXIMUM_SLIDER_VALUE} onPress={() => stepScore(1)} />
+  );
+
   return (
     <Card style={styles.card}>
-      <View aria-hidden style={styles.readout}>
-        <Text variant="display" color={value === null ? 'border' : 'text'} isTabular>
-          {value ?? '–'}
-        </Text>
-        <Text variant="captionStrong" color="textSecondary" align="center">
-          {value === null ? 'Tap a number' : `out of ${MAXIMUM_SLIDER_VALUE}`}
-        </Text>
-      </View>
+      <Row gap="xs" style={styles.readoutRow}>
+        {isCompact && decreaseButton}
+        <Readout value={value} />
+        {isCompact && increaseButton}
+      </Row>
       <View
         accessible
         role="slider"
@@ -112,31 +152,17 @@ export function SeveritySlider({
           {maximumLabel}
         </Text>
       </Row>
-      <Row>
-        <Touchable
-          role="button"
-          aria-label="Decrease"
-          disabled={value === 0}
-          onPress={() => stepScore(-1)}
-          style={styles.stepper}
-        >
-          <Icon icon={Minus} />
-        </Touchable>
-        <Touchable
-          role="button"
-          aria-label="Increase"
-          disabled={value === MAXIMUM_SLIDER_VALUE}
-          onPress={() => stepScore(1)}
-          style={styles.stepper}
-        >
-          <Icon icon={Plus} />
-        </Touchable>
-      </Row>
+      {!isCompact && (
+        <Row>
+          {decreaseButton}
+          {increaseButton}
+        </Row>
+      )}
     </Card>
   );
 }
 
-const useStyles = createStyleHook(({ colors }) => ({
+const useStyles = createStyleHook(({ colors, fontScale }) => ({
   card: {
     flexGrow: 1,
     paddingHorizontal: SPACING.lg,
@@ -144,7 +170,13 @@ const useStyles = createStyleHook(({ colors }) => ({
     paddingBottom: SPACING.lg,
     gap: SPACING.sm,
   },
-  readout: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  readoutRow: { flexGrow: 1 },
+  readout: {
+    flex: 1.5,
+    minHeight: getTypeStyle('display', fontScale).lineHeight,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   track: { flexDirection: 'row' },
   column: { flex: 1, justifyContent: 'flex-end', gap: SPACING.sm, paddingTop: SPACING.xs },
   bar: { marginHorizontal: 2, borderWidth: 1, borderRadius: RADII.tag },

@@ -23,6 +23,8 @@ export type ScreenFrameProps = {
   children?: ReactNode;
 };
 
+type ScrollState = { isUnderStatusBar?: boolean; hasContentAbove?: boolean; hasContentBelow?: boolean };
+
 /** The parts of a screen that do not scroll. Use it directly only for content that must not scroll. */
 export function ScreenFrame({
   isTab,
@@ -33,8 +35,10 @@ export function ScreenFrame({
   progress,
   footer,
   isUnderStatusBar,
+  hasContentAbove,
+  hasContentBelow,
   children,
-}: ScreenFrameProps & { isUnderStatusBar?: boolean }): ReactElement {
+}: ScreenFrameProps & ScrollState): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottomInset = isTab ? 0 : insets.bottom;
@@ -60,11 +64,12 @@ export function ScreenFrame({
         )}
         <View style={styles.fill}>{children}</View>
         {footer ? (
-          <Stack gap="sm" style={styles.footer}>
+          <Stack gap="sm" style={[styles.footer, hasContentBelow && styles.dividedFooter]}>
             {footer}
           </Stack>
         ) : null}
       </KeyboardAvoidingView>
+      {isUnderStatusBar && hasContentAbove && <View style={[styles.statusBarBackdrop, { height: insets.top }]} />}
     </View>
   );
 }
@@ -83,5 +88,13 @@ const useStyles = createStyleHook(({ colors }) => ({
   },
   back: { marginLeft: -SPACING.xs, gap: SPACING.xs, maxWidth: undefined },
   progress: { paddingHorizontal: SPACING.xl, paddingBottom: SPACING.sm },
-  footer: { paddingHorizontal: SPACING.xl, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
+  footer: {
+    paddingHorizontal: SPACING.xl,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.background,
+  },
+  dividedFooter: { borderTopColor: colors.divider },
+  statusBarBackdrop: { position: 'absolute', top: 0, left: 0, right: 0, backgroundColor: colors.background },
 }));

@@ -13,6 +13,7 @@ import { useTheme } from '../theme/theme';
 import { SPACING } from '../theme/tokens';
 import { ScreenFrame, type ScreenFrameProps } from './screen-frame';
 import { ScreenHeading, type ScreenHeadingProps } from './screen-heading';
+import { useScrollEdges } from './use-scroll-edges';
 
 type Refresh = { isRefreshing: boolean; onRefresh(): void };
 type CommonProps = ScreenFrameProps & ScreenHeadingProps & { refresh?: Refresh };
@@ -55,11 +56,13 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const { isLargeText } = useTheme();
   const refreshControl = useRefreshControl(refresh);
+  const { scrollProps, ...edges } = useScrollEdges();
   // At large text sizes a fixed footer would leave no room for the content, so it scrolls with it.
   return (
-    <ScreenFrame {...frame} isUnderStatusBar={Boolean(hero)} footer={!isLargeText && footer}>
+    <ScreenFrame {...frame} {...edges} isUnderStatusBar={Boolean(hero)} footer={!isLargeText && footer}>
       <ScrollView
         ref={scrollRef}
+        {...scrollProps}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
         refreshControl={refreshControl}
@@ -108,7 +111,7 @@ export function ListScreen<Item>({
 }: ListScreenProps<Item>): ReactElement {
   const refreshControl = useRefreshControl(refresh);
   return (
-    <ScreenFrame {...frame}>
+    <ScreenFrame {...frame} hasContentBelow>
       <FlatList
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
@@ -135,7 +138,7 @@ export function ListScreen<Item>({
 
 const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
-  content: { paddingHorizontal: SPACING.xl, paddingTop: SPACING.md, paddingBottom: SPACING.lg },
+  content: { paddingHorizontal: SPACING.xl, paddingTop: SPACING.md, paddingBottom: SPACING.md },
   scrollingFooter: { marginTop: 'auto', paddingTop: SPACING.md },
   listHeader: { marginBottom: SPACING.md },
   itemGap: { height: SPACING.md },
