@@ -31,6 +31,7 @@ export { Illustration, type IllustrationName } from './illustrations/illustratio
 export { PALETTES } from './illustrations/palettes';
 export { ListScreen, Screen, type ScreenProps } from './screen/screen';
 export { ScreenFrame } from './screen/screen-frame';
+export { useDiscardConfirmation } from './screen/use-discard-confirmation';
 export { COLORS, getSeverityColors, type ColorName, type Colors } from './theme/colors';
 export { createStyleHook, useTheme, type Theme } from './theme/theme';
 export * from './theme/tokens';
