@@ -17,8 +17,8 @@ const TYPICAL_STRIDE_TIME_SEC = 1.1;
 const TYPICAL_PEAK_THRESHOLD_G = 0.025;
 const RMS_WINDOW_SEC = 3;
 const STEP_RMS_THRESHOLD_RATIO = 0.3;
-const TREMOR_RMS_THRESHOLD_RATIO = 0.2;
-const RHYTHMIC_CORRELATION = 0.25;
+const TREMOR_RMS_THRESHOLD_RATIO = 0.15;
+const RHYTHMIC_CORRELATION = 0.15;
 const MINIMUM_GAP_STEPS = 0.65;
 const MAXIMUM_GAP_STEPS = 2.5;
 const MINIMUM_BOUT_STEP_COUNT = 4;
@@ -78,15 +78,15 @@ export function detectSteps(samples: readonly AccelerometerSample[]): { stepTime
   if (!firstSample || samples.length < 2) return { stepTimesMs: [] };
 
   // Tremor is removed from each axis first, because the magnitude would rectify it into the gait band.
-  const axes = resampleAxes(samples).map((axis) => filterZeroPhase(axis, 'low', GAIT_CUTOFF_HZ)) as Axes;
+  const unfilteredAxes = resampleAxes(samples);
+  const axes = unfilteredAxes.map((axis) => filterZeroPhase(axis, 'low', GAIT_CUTOFF_HZ)) as Axes;
   const stride = estimateStride(axes);
   if (!stride) return { stepTimesMs: [] };
 
   const stepFrequencyHz = 2 / stride.timeSec;
-  const magnitude = computeMagnitude(axes);
-  const signal = filterStepBand(magnitude, stepFrequencyHz);
+  const signal = filterStepBand(computeMagnitude(axes), stepFrequencyHz);
   const stepLength = RESAMPLE_RATE_HZ / stepFrequencyHz;
-  const peakIndexes = findStepPeaks(signal, magnitude, getMinimumPeakG(stride));
+  const peakIndexes = findStepPeaks(signal, computeMagnitude(unfilteredAxes), getMinimumPeakG(stride));
   const stepIndexes = splitIntoBouts(peakIndexes, MAXIMUM_GAP_STEPS * stepLength)
     .filter((bout) => !isTremor(bout))
     .map((bout) => mergeClosePeaks(bout, signal, MINIMUM_GAP_STEPS * stepLength))
