@@ -1,9 +1,8 @@
+import { TaskScreen } from './task-screen';
+
 export type { TaskRoutes } from './routes';
-export const taskScreens = {};
-export function TasksScreen(): null {
-  return null;
-}
-export function DueTasksSection(): null {
-  return null;
-}
-export function useInterruptedTaskRecovery(): void {}
+export { DueTasksSection } from './schedule/due-tasks-section';
+export { TasksScreen } from './schedule/tasks-screen';
+export { useInterruptedTaskRecovery } from './session/use-interrupted-task-recovery';
+
+export const taskScreens = { Task: { component: TaskScreen, options: { gestureEnabled: false } } };

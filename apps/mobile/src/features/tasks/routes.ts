@@ -1,5 +1,7 @@
+import type { TaskType } from '@daymark/domain';
+
 export type TaskRoutes = {
-  Task: { taskType: string };
+  Task: { taskType: TaskType };
 };
 
 declare global {

@@ -79,7 +79,7 @@ function applyTap(state: MemoryState, { target, timeMs }: TapEvent): MemoryState
   return { ...state, recalledCount, longestLength: sequence.length, feedback: { isCorrect: true, endMs } };
 }
 
-function isLastRound({ failureCount, longestLength, settings }: MemoryState): boolean {
+export function isLastMemoryRound({ failureCount, longestLength, settings }: MemoryState): boolean {
   return (
     failureCount >= MAXIMUM_FAILURE_COUNT || longestLength >= (settings.isPractice ? INITIAL_LENGTH : MAXIMUM_LENGTH)
   );
@@ -104,7 +104,7 @@ export const MEMORY_PROTOCOL: TaskProtocol<MemoryState> = {
   reduce(state, event) {
     if (!state.feedback) return event.type === 'tap' ? applyTap(state, event) : state;
     if (state.nowMs < state.feedback.endMs) return state;
-    return isLastRound(state) ? { ...state, isFinished: true } : startRound(state, state.feedback.endMs);
+    return isLastMemoryRound(state) ? { ...state, isFinished: true } : startRound(state, state.feedback.endMs);
   },
   getNextTimerMs: (state) =>
     state.feedback?.endMs ?? listTransitionTimesMs(state).find((timeMs) => timeMs > state.nowMs) ?? null,
