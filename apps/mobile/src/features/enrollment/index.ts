@@ -1,5 +1,6 @@
+import { EditProfileScreen } from './profile/edit-profile-screen';
+
+export { EnrollmentNavigator } from './enrollment-navigator';
 export type { EnrollmentRoutes } from './routes';
-export const profileScreens = {};
-export function EnrollmentNavigator(): null {
-  return null;
-}
+
+export const profileScreens = { EditProfile: { component: EditProfileScreen } };

@@ -1,4 +1,11 @@
 export type EnrollmentRoutes = {
+  Welcome: undefined;
+  Eligibility: undefined;
+  Consent: undefined;
+  AccountLoading: undefined;
+  ProfileSetup: undefined;
+  HealthPermission: undefined;
+  NotificationPermission: undefined;
   EditProfile: undefined;
 };
 

@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import type { LucideIcon } from 'lucide-react-native';
+import Clock from 'lucide-react-native/icons/clock';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Banner, Button, Hero, Icon, Illustration, RADII, Row, Screen, SPACING, Text } from '../../../ui';
+import { useWelcomeNotice } from './use-welcome-notice';
+
+const LOGO_SIZE = 32;
+/** The picture takes the height that the text and the buttons leave, within these bounds. */
+const HERO_HEIGHTS = { minimum: 150, maximum: 400 };
+const CONTENT_HEIGHT = 530;
+
+function Fact({ icon, text }: { icon: LucideIcon; text: string }): ReactElement {
+  return (
+    <Row gap="xs" style={styles.fact}>
+      <Icon icon={icon} size="medium" />
+      <Text variant="captionStrong">{text}</Text>
+    </Row>
+  );
+}
+
+export function WelcomeScreen(): ReactElement {
+  const navigation = useNavigation();
+  const notice = useWelcomeNotice();
+  const { height } = useWindowDimensions();
+  const spareHeight = notice ? 0 : height - CONTENT_HEIGHT;
+  return (
+    <Screen
+      hero={
+        <Hero name="welcome" height={Math.min(Math.max(spareHeight, HERO_HEIGHTS.minimum), HERO_HEIGHTS.maximum)}>
+          <Row gap="sm">
+            <Illustration name="appIcon" width={LOGO_SIZE} style={styles.logo} />
+            <Text variant="title3" role="none">
+              Daymark
+            </Text>
+          </Row>
+        </Hero>
+      }
+      header={notice && <Banner {...notice} />}
+      title="Help us understand MS, one day at a time"
+      subtitle="A research study of how multiple sclerosis changes from day to day. Adults with or without MS can join."
+      footer={
+        <>
+          <Button label="Join" onPress={() => navigation.navigate('Eligibility')} />
+          <Button variant="secondary" label="Sign in" onPress={() => navigation.navigate('SignIn')} />
+          <Button variant="text" label="Privacy policy" onPress={() => navigation.navigate('PrivacyPolicy')} />
+        </>
+      }
+    >
+      <Row gap="sm" isWrapping>
+        <Fact icon={Clock} text="2 minutes a day" />
+        <Fact icon={ShieldCheck} text="Leave at any time" />
+      </Row>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ logo: { borderRadius: RADII.tag }, fact: { marginRight: SPACING.sm } });

@@ -1,0 +1,55 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, type Control, type FieldErrors } from 'react-hook-form';
+import {
+  getErrorMessage,
+  getProfile,
+  HELD_CONSENT,
+  saveProfile,
+  useAccount,
+  useAccountStore,
+  useToday,
+} from '../../../data';
+import {
+  createProfileFormSchema,
+  toProfileFormValues,
+  type ProfileAnswers,
+  type ProfileFormValues,
+} from './profile-form';
+
+export type ProfileForm = {
+  control: Control<ProfileFormValues, unknown, ProfileAnswers>;
+  errors: FieldErrors<ProfileFormValues>;
+  isDirty: boolean;
+  /** Validates and saves. A failed save becomes the root error. */
+  submit(onSaved: () => void): Promise<void>;
+};
+
+const EARLIEST_DATE = '1900-01-01';
+
+export function useProfileForm(): ProfileForm {
+  const store = useAccountStore();
+  const today = useToday();
+  const birthDate =
+    useAccount()?.participant?.birthDate ?? store.values.get(HELD_CONSENT)?.eligibility?.birthDate ?? EARLIEST_DATE;
+  const years = { birthYear: Number(birthDate.slice(0, 4)), currentYear: Number(today.slice(0, 4)) };
+  const form = useForm({
+    resolver: zodResolver(createProfileFormSchema(years)),
+    defaultValues: toProfileFormValues(getProfile(store)),
+  });
+
+  function saveAnswers(answers: ProfileAnswers, onSaved: () => void): void {
+    try {
+      saveProfile(store, { ...answers, timezone: store.clock.getTimeZone() });
+      onSaved();
+    } catch (error) {
+      form.setError('root', { message: getErrorMessage(error) });
+    }
+  }
+
+  return {
+    control: form.control,
+    errors: form.formState.errors,
+    isDirty: form.formState.isDirty,
+    submit: (onSaved) => form.handleSubmit((answers) => saveAnswers(answers, onSaved))(),
+  };
+}
