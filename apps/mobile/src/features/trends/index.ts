@@ -1,7 +1,7 @@
-export const trendsScreens = {};
-export function TrendsScreen(): null {
-  return null;
-}
-export function InsightCard(): null {
-  return null;
-}
+import { TrendTableScreen } from './trend-table-screen';
+
+export { InsightCard } from './insights/insight-card';
+export type { TrendsRoutes } from './routes';
+export { TrendsScreen } from './trends-screen';
+
+export const trendsScreens = { TrendTable: { component: TrendTableScreen } };

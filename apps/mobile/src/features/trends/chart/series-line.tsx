@@ -1,0 +1,34 @@
+import { memo, type ReactElement } from 'react';
+import { G, Path } from 'react-native-svg';
+import { useTheme } from '../../../ui';
+import { WEEK_DAY_COUNT } from './chart-axes';
+import type { Point } from './chart-layout';
+import { buildLinePath, getSeriesStyle, listRunEnds } from './series-paths';
+
+/** Beyond this many dates, full-size lines and markers would run together. */
+const DENSE_DAY_COUNT = 30;
+
+type SeriesLineProps = { points: (Point | null)[]; seriesIndex: number };
+
+export const SeriesLine = memo(function SeriesLine({ points, seriesIndex }: SeriesLineProps): ReactElement {
+  const { colors } = useTheme();
+  const { color, dashArray, buildMarkerPath } = getSeriesStyle(seriesIndex);
+  const isDense = points.length > DENSE_DAY_COUNT;
+  const isWeek = points.length === WEEK_DAY_COUNT;
+  const markedPoints = isWeek ? points.filter((point) => point !== null) : listRunEnds(points);
+  const markerRadius = isWeek ? 5 : isDense ? 2.5 : 3.5;
+  return (
+    <G>
+      <Path
+        d={buildLinePath(points)}
+        fill="none"
+        stroke={colors[color]}
+        strokeWidth={isDense ? 2 : 3}
+        strokeDasharray={dashArray}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+      <Path d={markedPoints.map((point) => buildMarkerPath(point, markerRadius)).join('')} fill={colors[color]} />
+    </G>
+  );
+});
