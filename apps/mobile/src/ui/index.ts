@@ -5,6 +5,7 @@ export { Button, IconButton, type ButtonProps } from './components/button';
 export { Card } from './components/card';
 export { Chip } from './components/chip';
 export { ChoiceRow, RadioGroup, type ChoiceOption } from './components/choice';
+export { ContactButton } from './components/contact-button';
 export { EmptyState } from './components/empty-state';
 export { Icon, IconTile, type Tone } from './components/icon';
 export { InlineError } from './components/inline-error';

@@ -41,7 +41,7 @@ export function DoneScreen({ definition, date, answers }: DoneScreenProps): Reac
       subtitle={subtitle}
       footer={<Button label="Done" onPress={closeScreen} />}
     >
-      {shouldOfferCrisisLine && <CrisisLineCard />}
+      {shouldOfferCrisisLine && <CrisisLineCard title="That sounds like a hard day" />}
       {shouldOfferRelapseChecklist && (
         <ListGroup>
           <ListRow

@@ -18,24 +18,19 @@ import { useHorizontalDrag } from './use-horizontal-drag';
 const SCORES = Array.from({ length: MAXIMUM_SLIDER_VALUE + 1 }, (_, score) => score);
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const FIRST_BAR_HEIGHT = 22;
-const BAR_HEIGHT_STEP = 4;
+const BAR_HEIGHT_STEPS = { compact: 4, regular: 9 };
 
 /** On a shorter screen the step buttons go beside the numeral, so that they are reached without scrolling. */
 const MINIMUM_TALL_SCREEN_HEIGHT = 760;
 
-type BarProps = { score: number; isSelected: boolean; onPress(): void };
+type BarProps = { score: number; height: number; isSelected: boolean; onPress(): void };
 
-function Bar({ score, isSelected, onPress }: BarProps): ReactElement {
+function Bar({ score, height, isSelected, onPress }: BarProps): ReactElement {
   const styles = useStyles();
   const { fill, outline } = getSeverityColors(useTheme().colorScheme, score);
   return (
     <Pressable accessible={false} tabIndex={-1} onPress={onPress} style={styles.column}>
-      <View
-        style={[
-          styles.bar,
-          { height: FIRST_BAR_HEIGHT + score * BAR_HEIGHT_STEP, backgroundColor: fill, borderColor: outline },
-        ]}
-      >
+      <View style={[styles.bar, { height, backgroundColor: fill, borderColor: outline }]}>
         {isSelected && <View style={styles.ring} />}
       </View>
       <Text
@@ -141,7 +136,13 @@ export function SeveritySlider({
         {...dragProps}
       >
         {SCORES.map((score) => (
-          <Bar key={score} score={score} isSelected={score === value} onPress={() => selectScore(score)} />
+          <Bar
+            key={score}
+            score={score}
+            height={FIRST_BAR_HEIGHT + score * BAR_HEIGHT_STEPS[isCompact ? 'compact' : 'regular']}
+            isSelected={score === value}
+            onPress={() => selectScore(score)}
+          />
         ))}
       </View>
       <Row justify="space-between" align="flex-start">
