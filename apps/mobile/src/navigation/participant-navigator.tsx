@@ -1,16 +1,22 @@
 import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
+import { accountSettingsScreens } from '../features/account-settings';
 import { announcementScreens } from '../features/announcements';
+import { dataExportScreens } from '../features/data-export';
+import { dataSharingScreens } from '../features/data-sharing';
 import { profileScreens } from '../features/enrollment';
 import { eventScreens } from '../features/events';
 import { healthScreens } from '../features/health';
-import { moreScreens } from '../features/more';
 import { reminderScreens } from '../features/reminder';
 import { reportScreens } from '../features/reports';
+import { studyInformationScreens } from '../features/study-information';
 import { subStudyScreens } from '../features/sub-studies';
 import { surveyScreens } from '../features/survey';
 import { taskScreens } from '../features/tasks';
 import { trendsScreens } from '../features/trends';
+import { uploadScreens } from '../features/uploads';
+import { volunteerScreens } from '../features/volunteering';
+import { withdrawalScreens } from '../features/withdrawal';
 import { useTheme } from '../ui';
 import { TabNavigator } from './tab-navigator';
 
@@ -29,7 +35,13 @@ const STACK_SCREENS: Record<string, ScreenDefinition> = {
   ...profileScreens,
   ...subStudyScreens,
   ...announcementScreens,
-  ...moreScreens,
+  ...volunteerScreens,
+  ...dataSharingScreens,
+  ...dataExportScreens,
+  ...uploadScreens,
+  ...accountSettingsScreens,
+  ...studyInformationScreens,
+  ...withdrawalScreens,
 };
 
 const Stack = createNativeStackNavigator();

@@ -1,4 +1,4 @@
-import { getRecordDate, getRecordKey, type RecordType, type SyncRecord } from '@daymark/contracts';
+import { getRecordDate, getRecordKey, RECORD_TYPES, type RecordType, type SyncRecord } from '@daymark/contracts';
 import type { DateRange } from '@daymark/domain';
 import type { SqlValue } from '../../platform/ports/sql-database';
 import type { AccountStore } from '../account-store';
@@ -30,6 +30,10 @@ export function listRecords<Type extends RecordType>(
   const conditions = `${from ? 'and date >= ?' : ''} ${to ? 'and date <= ?' : ''}`;
   const text = `${conditions} order by date ${direction}, position ${direction} limit ?`;
   return readRecords(store, type, { text, parameters: [...bounds, limit] });
+}
+
+export function listAllRecords(store: AccountStore): SyncRecord[] {
+  return (Object.keys(RECORD_TYPES) as RecordType[]).flatMap((type) => listRecords(store, type));
 }
 
 /** `key` is the value of the type's `getKey`, or the record's id. */

@@ -5,13 +5,12 @@ import {
   RECORD_TYPES,
   type DownloadResponse,
   type RecordEnvelope,
-  type RecordType,
   type SyncRecord,
 } from '@daymark/contracts';
 import type { AccountStore } from '../account-store';
 import type { ApiClient } from '../api/api-client';
 import { defineStoredValue } from '../database/value-store';
-import { listRecords, putRecord, removeRecord } from '../records/record-repository';
+import { listAllRecords, putRecord, removeRecord } from '../records/record-repository';
 import { clearDownloadedMarks, enqueueRecord, listUnsentEdits, markRecordDownloaded } from '../records/upload-queue';
 
 type DownloadState = {
@@ -37,7 +36,7 @@ function isReadableRecord(envelope: RecordEnvelope): envelope is SyncRecord {
  */
 function enqueueAllRecords(store: AccountStore): void {
   clearDownloadedMarks(store);
-  for (const record of (Object.keys(RECORD_TYPES) as RecordType[]).flatMap((type) => listRecords(store, type))) {
+  for (const record of listAllRecords(store)) {
     if (record.type === 'sharingPreference' && record.payload.isEnabled) removeRecord(store, record);
     else enqueueRecord(store, record);
   }
@@ -72,11 +71,14 @@ function savePage(store: AccountStore, page: DownloadResponse, appVersion: strin
   });
 }
 
+/** Makes the next download start from the first record. */
+export function restartDownload(store: AccountStore): void {
+  store.values.set(DOWNLOAD_STATE, { ...store.values.get(DOWNLOAD_STATE), cursor: '', skippingAppVersion: null });
+}
+
 export async function downloadChanges(store: AccountStore, api: ApiClient, appVersion: string): Promise<void> {
-  const state = store.values.get(DOWNLOAD_STATE);
-  if (state.skippingAppVersion !== null && state.skippingAppVersion !== appVersion) {
-    store.values.set(DOWNLOAD_STATE, { ...state, cursor: '', skippingAppVersion: null });
-  }
+  const { skippingAppVersion } = store.values.get(DOWNLOAD_STATE);
+  if (skippingAppVersion !== null && skippingAppVersion !== appVersion) restartDownload(store);
   let page: DownloadResponse;
   do {
     const { cursor } = store.values.get(DOWNLOAD_STATE);

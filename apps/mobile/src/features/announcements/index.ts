@@ -1,6 +1,7 @@
+import { AnnouncementsScreen } from './announcements-screen';
+
+export { useAnnouncementRefresh, useUnreadAnnouncementCount } from './announcement-inbox';
+export { AnnouncementsButton } from './announcements-button';
 export type { AnnouncementRoutes } from './routes';
-export const announcementScreens = {};
-export function AnnouncementsButton(): null {
-  return null;
-}
-export function useAnnouncementRefresh(): void {}
+
+export const announcementScreens = { Announcements: { component: AnnouncementsScreen } };

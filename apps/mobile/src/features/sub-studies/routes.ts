@@ -1,5 +1,6 @@
 export type SubStudyRoutes = {
   SubStudies: undefined;
+  SignConsent: { studyId: string };
 };
 
 declare global {

@@ -1,0 +1,9 @@
+export type DataExportRoutes = {
+  DataExport: undefined;
+};
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends DataExportRoutes {}
+  }
+}

@@ -1,0 +1,9 @@
+export type DataSharingRoutes = {
+  DataSharing: undefined;
+};
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends DataSharingRoutes {}
+  }
+}
