@@ -1,1 +1,2 @@
 export { MoreScreen } from './more-screen';
+export { PrivacyPolicyScreen } from '../study-information';
