@@ -15,7 +15,13 @@ const onSecondPhone: Pick<Scenario, 'account' | 'prepareServer'> = {
 
 async function reachNotificationStep(context: ScenarioContext) {
   await signIn(context);
-  await context.waitForText('One gentle reminder a day');
+  await context.press('Not now');
+  await context.waitForText('One reminder a day');
+}
+
+async function openProfile({ press }: ScenarioContext) {
+  await press('More');
+  await press('Profile');
 }
 
 export const scenarios: Scenario[] = [
@@ -85,6 +91,7 @@ export const scenarios: Scenario[] = [
       await context.waitForText('Please check');
     },
   },
+  { route: 'HealthPermission', state: 'first use', ...onSecondPhone, run: signIn },
   { route: 'NotificationPermission', state: 'first use', ...onSecondPhone, run: reachNotificationStep },
   {
     route: 'NotificationPermission',
@@ -92,5 +99,16 @@ export const scenarios: Scenario[] = [
     ...onSecondPhone,
     preparePhone: ({ page }) => page.evaluate(() => void (window.phone.notifications.permission = 'denied')),
     run: reachNotificationStep,
+  },
+  { route: 'EditProfile', state: 'filled', account: 'new', run: openProfile },
+  {
+    route: 'EditProfile',
+    state: 'unsaved changes',
+    account: 'comparison',
+    async run(context) {
+      await openProfile(context);
+      await context.press('Unsure');
+      await context.press('Back');
+    },
   },
 ];

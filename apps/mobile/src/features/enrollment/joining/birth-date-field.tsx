@@ -1,14 +1,20 @@
-import { useRef, type ReactElement } from 'react';
+import { useRef, type ReactElement, type Ref } from 'react';
 import { Keyboard, StyleSheet, type TextInput } from 'react-native';
 import { InlineError, Row, Stack, Text, TextField, useTheme, type TextFieldProps } from '../../../ui';
 import type { BirthDateParts } from './eligibility-form';
 
-type BirthDateFieldProps = { value: BirthDateParts; error?: string; onChange(value: BirthDateParts): void };
+type BirthDateFieldProps = {
+  value: BirthDateParts;
+  error?: string;
+  /** The month's input. */
+  ref: Ref<TextInput>;
+  onChange(value: BirthDateParts): void;
+};
 
 const DIGIT_COUNTS = { month: 2, day: 2, year: 4 };
 
 /** Three number fields, which take fewer and steadier movements than scrolling a picker back through decades. */
-export function BirthDateField({ value, error, onChange }: BirthDateFieldProps): ReactElement {
+export function BirthDateField({ value, error, ref, onChange }: BirthDateFieldProps): ReactElement {
   const { isLargeText } = useTheme();
   const dayRef = useRef<TextInput>(null);
   const yearRef = useRef<TextInput>(null);
@@ -36,7 +42,7 @@ export function BirthDateField({ value, error, onChange }: BirthDateFieldProps):
     <Stack gap="sm">
       <Text variant="label">When were you born?</Text>
       <Row isStackedAtLargeText>
-        <TextField label="Month" aria-label="Month of birth" placeholder="MM" {...getPartProps('month')} />
+        <TextField ref={ref} label="Month" aria-label="Month of birth" placeholder="MM" {...getPartProps('month')} />
         <TextField ref={dayRef} label="Day" aria-label="Day of birth" placeholder="DD" {...getPartProps('day')} />
         <TextField ref={yearRef} label="Year" aria-label="Year of birth" placeholder="YYYY" {...getPartProps('year')} />
       </Row>

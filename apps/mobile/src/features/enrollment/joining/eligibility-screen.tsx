@@ -1,8 +1,9 @@
 import { checkEligibility, type EligibilityAnswers, type EligibilityCriterion } from '@daymark/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
+import type { ScrollView } from 'react-native';
 import {
   CONSENT_REFUSAL,
   getErrorMessage,
@@ -40,6 +41,7 @@ export function EligibilityScreen(): ReactElement {
   const isSignedIn = useSessionState().account !== null;
   const values = useEnrollmentValues();
   const refusal = useValueIn(values, CONSENT_REFUSAL);
+  const scrollRef = useRef<ScrollView>(null);
   const today = useToday();
   const [failedCriteria, setFailedCriteria] = useState<EligibilityCriterion[]>([]);
   const form = useForm({
@@ -71,6 +73,7 @@ export function EligibilityScreen(): ReactElement {
 
   return (
     <Screen
+      scrollRef={scrollRef}
       header={refusal && <RefusalBanner message={refusal.error.message} />}
       title="Can you take part?"
       subtitle={
@@ -92,11 +95,22 @@ export function EligibilityScreen(): ReactElement {
           control={form.control}
           name="birthDate"
           render={({ field, fieldState }) => (
-            <BirthDateField value={field.value} error={fieldState.error?.message} onChange={field.onChange} />
+            <BirthDateField
+              ref={field.ref}
+              value={field.value}
+              error={fieldState.error?.message}
+              onChange={field.onChange}
+            />
           )}
         />
         {QUESTIONS.map((question) => (
-          <ChoiceField key={question.name} control={form.control} options={YES_OR_NO} {...question} />
+          <ChoiceField
+            key={question.name}
+            control={form.control}
+            scrollRef={scrollRef}
+            options={YES_OR_NO}
+            {...question}
+          />
         ))}
       </Stack>
     </Screen>

@@ -2,7 +2,7 @@ import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { useEnrollmentValues } from '../../../data';
 import { accountScreens } from '../../account';
-import { PrivacyPolicyScreen } from '../../more';
+import { PrivacyPolicyScreen } from '../../study-information';
 import { EnrollmentStack } from '../enrollment-stack';
 import { ConsentScreen } from './consent-screen';
 import { EligibilityScreen } from './eligibility-screen';

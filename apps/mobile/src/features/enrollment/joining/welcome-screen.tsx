@@ -8,13 +8,14 @@ import { Banner, Button, Hero, Icon, Illustration, RADII, Row, Screen, SPACING, 
 import { useWelcomeNotice } from './use-welcome-notice';
 
 const LOGO_SIZE = 32;
-/** The picture takes the height that the text and the buttons leave, within these bounds. */
-const HERO_HEIGHTS = { minimum: 150, maximum: 400 };
-const CONTENT_HEIGHT = 530;
+/** The picture takes the height that the text and the buttons leave. Cropped below its minimum, it would lose its sky. */
+const CONTENT_HEIGHT = 515;
+const MINIMUM_PICTURE_HEIGHT = 290;
+const COMPACT_HERO = { name: 'homeBanner', height: 130 } as const;
 
 function Fact({ icon, text }: { icon: LucideIcon; text: string }): ReactElement {
   return (
-    <Row gap="xs" style={styles.fact}>
+    <Row gap="sm" style={styles.fact}>
       <Icon icon={icon} size="medium" />
       <Text variant="captionStrong">{text}</Text>
     </Row>
@@ -25,11 +26,13 @@ export function WelcomeScreen(): ReactElement {
   const navigation = useNavigation();
   const notice = useWelcomeNotice();
   const { height } = useWindowDimensions();
-  const spareHeight = notice ? 0 : height - CONTENT_HEIGHT;
+  const spareHeight = height - CONTENT_HEIGHT;
+  const hero =
+    notice || spareHeight < MINIMUM_PICTURE_HEIGHT ? COMPACT_HERO : { name: 'welcome' as const, height: spareHeight };
   return (
     <Screen
       hero={
-        <Hero name="welcome" height={Math.min(Math.max(spareHeight, HERO_HEIGHTS.minimum), HERO_HEIGHTS.maximum)}>
+        <Hero {...hero}>
           <Row gap="sm">
             <Illustration name="appIcon" width={LOGO_SIZE} style={styles.logo} />
             <Text variant="title3" role="none">
@@ -45,7 +48,6 @@ export function WelcomeScreen(): ReactElement {
         <>
           <Button label="Join" onPress={() => navigation.navigate('Eligibility')} />
           <Button variant="secondary" label="Sign in" onPress={() => navigation.navigate('SignIn')} />
-          <Button variant="text" label="Privacy policy" onPress={() => navigation.navigate('PrivacyPolicy')} />
         </>
       }
     >
@@ -53,6 +55,7 @@ export function WelcomeScreen(): ReactElement {
         <Fact icon={Clock} text="2 minutes a day" />
         <Fact icon={ShieldCheck} text="Leave at any time" />
       </Row>
+      <Button variant="inline" label="Privacy policy" onPress={() => navigation.navigate('PrivacyPolicy')} />
     </Screen>
   );
 }

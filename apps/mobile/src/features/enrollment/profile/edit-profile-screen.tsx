@@ -7,7 +7,7 @@ import { useProfileForm } from './use-profile-form';
 
 export function EditProfileScreen(): ReactElement {
   const navigation = useNavigation();
-  const form = useProfileForm();
+  const { scrollRef, ...form } = useProfileForm();
   const { discardDialog, leaveWithoutConfirmation } = useDiscardConfirmation(form.isDirty);
 
   function handleSaved(): void {
@@ -17,6 +17,7 @@ export function EditProfileScreen(): ReactElement {
 
   return (
     <Screen
+      scrollRef={scrollRef}
       title="Your profile"
       subtitle="If your diagnosis changes, update it here. Your earlier entries stay as they are."
       onBack={navigation.goBack}
@@ -27,7 +28,7 @@ export function EditProfileScreen(): ReactElement {
         </>
       }
     >
-      <ProfileFields control={form.control} />
+      <ProfileFields control={form.control} scrollRef={scrollRef} />
       {discardDialog}
     </Screen>
   );

@@ -31,16 +31,12 @@ const HAND_OPTIONS: ChoiceOption<Profile['dominantHand']>[] = [
   { value: 'right', label: 'Right' },
 ];
 
-export function ProfileFields({ control }: Pick<ProfileForm, 'control'>): ReactElement {
+export function ProfileFields(fieldProps: Pick<ProfileForm, 'control' | 'scrollRef'>): ReactElement {
+  const { control } = fieldProps;
   const hasDiagnosis = useWatch({ control, name: 'hasMs' }) === 'yes';
   return (
     <Stack gap="xxl">
-      <ChoiceField
-        control={control}
-        name="hasMs"
-        label="Have you been diagnosed with MS?"
-        options={DIAGNOSIS_OPTIONS}
-      />
+      <ChoiceField {...fieldProps} name="hasMs" label="Have you been diagnosed with MS?" options={DIAGNOSIS_OPTIONS} />
       {hasDiagnosis && (
         <>
           <Stack gap="sm">
@@ -65,11 +61,11 @@ export function ProfileFields({ control }: Pick<ProfileForm, 'control'>): ReactE
               )}
             />
           </Stack>
-          <ChoiceField control={control} name="msType" label="Which type of MS?" options={MS_TYPE_OPTIONS} />
+          <ChoiceField {...fieldProps} name="msType" label="Which type of MS?" options={MS_TYPE_OPTIONS} />
         </>
       )}
-      <ChoiceField control={control} name="sex" label="What is your sex?" options={SEX_OPTIONS} />
-      <ChoiceField control={control} name="dominantHand" label="Which is your dominant hand?" options={HAND_OPTIONS} />
+      <ChoiceField {...fieldProps} name="sex" label="What is your sex?" options={SEX_OPTIONS} />
+      <ChoiceField {...fieldProps} name="dominantHand" label="Which is your dominant hand?" options={HAND_OPTIONS} />
       <Stack gap="sm">
         <Text variant="label">When should we remind you?</Text>
         <Controller

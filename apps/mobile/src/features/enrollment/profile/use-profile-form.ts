@@ -1,5 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useRef, type RefObject } from 'react';
 import { useForm, type Control, type FieldErrors } from 'react-hook-form';
+import type { ScrollView } from 'react-native';
 import {
   getErrorMessage,
   getProfile,
@@ -20,6 +22,8 @@ export type ProfileForm = {
   control: Control<ProfileFormValues, unknown, ProfileAnswers>;
   errors: FieldErrors<ProfileFormValues>;
   isDirty: boolean;
+  /** For the `Screen` around the fields. */
+  scrollRef: RefObject<ScrollView | null>;
   /** Validates and saves. A failed save becomes the root error. */
   submit(onSaved: () => void): Promise<void>;
 };
@@ -28,6 +32,7 @@ const EARLIEST_DATE = '1900-01-01';
 
 export function useProfileForm(): ProfileForm {
   const store = useAccountStore();
+  const scrollRef = useRef<ScrollView>(null);
   const today = useToday();
   const birthDate =
     useAccount()?.participant?.birthDate ?? store.values.get(HELD_CONSENT)?.eligibility?.birthDate ?? EARLIEST_DATE;
@@ -47,6 +52,7 @@ export function useProfileForm(): ProfileForm {
   }
 
   return {
+    scrollRef,
     control: form.control,
     errors: form.formState.errors,
     isDirty: form.formState.isDirty,

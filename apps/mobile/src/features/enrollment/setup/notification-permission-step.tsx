@@ -23,7 +23,7 @@ export function NotificationPermissionStep({ onDone }: { onDone(): void }): Reac
   return (
     <Screen
       header={<Illustration name="reminder" isRounded />}
-      title="One gentle reminder a day"
+      title="One reminder a day"
       subtitle={isDenied ? undefined : 'Your phone will ask whether Daymark may send notifications.'}
       footer={
         isDenied ? (

@@ -6,9 +6,10 @@ import { useProfileForm } from '../profile/use-profile-form';
 import { SignOutButton } from '../sign-out-button';
 
 export function ProfileStep({ onDone }: { onDone(): void }): ReactElement {
-  const form = useProfileForm();
+  const { scrollRef, ...form } = useProfileForm();
   return (
     <Screen
+      scrollRef={scrollRef}
       title="A little about you"
       subtitle="This decides which questions you see. You can change it later."
       action={<SignOutButton />}
@@ -19,7 +20,7 @@ export function ProfileStep({ onDone }: { onDone(): void }): ReactElement {
         </>
       }
     >
-      <ProfileFields control={form.control} />
+      <ProfileFields control={form.control} scrollRef={scrollRef} />
     </Screen>
   );
 }

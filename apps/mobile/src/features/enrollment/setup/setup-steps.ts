@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import { completeSetup, defineStoredValue, getProfile, type AccountStore } from '../../../data';
+import { HealthPermissionStep } from '../../health';
 import type { EnrollmentRoutes } from '../routes';
 import { NotificationPermissionStep } from './notification-permission-step';
 import { ProfileStep } from './profile-step';
@@ -15,6 +16,7 @@ export type SetupStep = {
 /** The steps between the consent and Home, in order. */
 const SETUP_STEPS: SetupStep[] = [
   { routeName: 'ProfileSetup', Component: ProfileStep, isSatisfied: (store) => getProfile(store).hasMs !== undefined },
+  { routeName: 'HealthPermission', Component: HealthPermissionStep },
   { routeName: 'NotificationPermission', Component: NotificationPermissionStep },
 ];
 
