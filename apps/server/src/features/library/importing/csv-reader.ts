@@ -4,6 +4,7 @@ import { createProblemRow, type SourceRow } from './source-row';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAXIMUM_HEADER_LINE_NUMBER = 20;
+const UNCLOSED_QUOTE_MESSAGE = 'a cell opens a quotation mark and does not close it';
 const PARSE_OPTIONS: Options = { relax_quotes: true, relax_column_count: true, ltrim: true, record_delimiter: '\n' };
 
 type CsvFormat = {
@@ -13,11 +14,20 @@ type CsvFormat = {
   createRow(location: string, getCell: (column: string) => string): SourceRow;
 };
 
+/** Undoes a spreadsheet's thousands separators and ".0". An exponent may have lost digits, so it stays and is rejected. */
+function removeNumberFormat(cell: string): string {
+  return /^\d{1,3}([,.\s]\d{3})+$/.test(cell) ? cell.replace(/\D/g, '') : cell.replace(/\.0{1,2}$/, '');
+}
+
 const CSV_FORMATS: CsvFormat[] = [
   {
     requiredColumns: ['PMID', 'Title'],
     createRow: (location, getCell) =>
-      createPubmedRow(location, { pmid: getCell('PMID'), title: getCell('Title'), citation: getCell('Citation') }),
+      createPubmedRow(location, {
+        pmid: removeNumberFormat(getCell('PMID')),
+        title: getCell('Title'),
+        citation: getCell('Citation'),
+      }),
   },
   {
     requiredColumns: ['NCT Number', 'Study Title'],
@@ -89,7 +99,7 @@ function parseRecords(lines: string[], { delimiter, lineIndex }: Header): { cell
     parse(lines.slice(lineIndex).join('\n'), { ...PARSE_OPTIONS, delimiter, on_record: collectRecord });
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
-    throw new Error(`line ${lineNumber}: a cell opens a quotation mark and does not close it`, { cause: error });
+    throw new Error(`line ${lineNumber}: ${UNCLOSED_QUOTE_MESSAGE}`, { cause: error });
   }
   return records;
 }
@@ -103,6 +113,10 @@ export function readCsv(text: string): SourceRow[] {
     .filter(({ cells }) => cells.some(Boolean) && cells.map(normalizeColumn).join() !== columns.join())
     .map(({ cells, lineNumber }) => {
       const location = `line ${lineNumber}`;
+      // The parser keeps a quotation mark that was not closed properly, and reads on into the following rows.
+      if (cells.some((cell) => cell.startsWith('"') && cell.includes('\n'))) {
+        return createProblemRow(location, 'rejected', UNCLOSED_QUOTE_MESSAGE);
+      }
       if (cells.slice(columns.length).some(Boolean)) {
         const message = `has ${cells.length} cells, but the header has ${columns.length}; put a cell that holds ${JSON.stringify(delimiter)} in quotation marks`;
         return createProblemRow(location, 'rejected', message);

@@ -14,5 +14,6 @@ function readLine(line: string, location: string): SourceRow {
 }
 
 export function readJsonLines(text: string): SourceRow[] {
+  if (text.trimStart().startsWith('[')) throw new Error('the file is a JSON array; write one object on each line');
   return text.split('\n').flatMap((line, index) => (line.trim() ? [readLine(line, `line ${index + 1}`)] : []));
 }

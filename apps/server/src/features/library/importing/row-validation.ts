@@ -1,3 +1,4 @@
+import { stripVTControlCharacters } from 'node:util';
 import { libraryEntrySchema, removeUnstorableCharacters } from '@daymark/contracts';
 import { LIBRARY_CONTENT_TYPES, splitWords, type LibraryVocabulary } from '@daymark/domain';
 import { z } from 'zod';
@@ -6,7 +7,11 @@ import type { EntryFields, RowProblem, SourceRow } from './source-row';
 
 const { shape } = libraryEntrySchema;
 
-const cleanText = (text: string): string => removeUnstorableCharacters(text).normalize().replace(/\s+/g, ' ').trim();
+const cleanText = (text: string): string =>
+  removeUnstorableCharacters(stripVTControlCharacters(text))
+    .normalize()
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
 const textSchema = z
   .string('must be text')
   .nullish()
@@ -87,7 +92,7 @@ export function validateRows(rows: SourceRow[], { vocabulary, httpsHosts }: Vali
 
   for (const row of rows) {
     const problem = 'problem' in row ? row.problem : validateFields(row.fields);
-    if (problem) result.problems.push({ ...problem, location: row.location });
+    if (problem) result.problems.push({ location: row.location, ...problem });
   }
   return result;
 }
