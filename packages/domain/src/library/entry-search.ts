@@ -12,6 +12,8 @@ export const RANKING_POINTS = {
   clauseInSummary: 0.25,
   /** For a title that satisfies every clause of a query with several. */
   wholeQueryInTitle: 2.5,
+  /** For the best guide on each topic of a query with several, so that the first results cover them all. */
+  topicLeader: 3,
 } as const;
 
 type IndexedText = { words: string[]; stems: Set<string> };
@@ -33,6 +35,8 @@ export function countEntryWords(entries: IndexedEntry[]): Map<string, number> {
   }
   return wordCounts;
 }
+
+const getTypeIndex = (entry: LibraryEntry): number => LIBRARY_CONTENT_TYPES.indexOf(entry.contentType);
 
 function compileClause({ alternatives, prefix }: QueryClause): (text: IndexedText) => boolean {
   const stemLists = alternatives.map((words) => words.map(stemWord));
@@ -59,17 +63,21 @@ export function searchEntries(entries: IndexedEntry[], query: LibraryQuery): Lib
     ]);
     const isTopicGuide = entry.contentType === 'guide' && topicWeights.length > 0;
     const isFullMatch = isTopicGuide || (hitCount > 0 && hitCount === hits.length);
-    return { entry, score, hitCount, isFullMatch, typeIndex: LIBRARY_CONTENT_TYPES.indexOf(entry.contentType) };
+    return { entry, score, hitCount, isFullMatch, guideTopic: isTopicGuide ? topicWeights[0]?.topic : undefined };
   });
+  for (const { topic } of query.topicWeights.length > 1 ? query.topicWeights : []) {
+    const guides = candidates.filter(({ guideTopic }) => guideTopic === topic);
+    const [leader] = guides.sort((first, second) => second.score - first.score);
+    if (leader) leader.score += RANKING_POINTS.topicLeader;
+  }
   const fullMatches = candidates.filter(({ isFullMatch }) => isFullMatch);
   return (fullMatches.length > 0 ? fullMatches : candidates.filter(({ hitCount }) => hitCount > 0))
-    .sort((first, second) => first.typeIndex - second.typeIndex || second.score - first.score)
+    .sort((first, second) => getTypeIndex(first.entry) - getTypeIndex(second.entry) || second.score - first.score)
     .map(({ entry }) => entry);
 }
 
 /** Returns the entries on `topic`: guides first, and within a type those whose main topic it is. */
 export function listTopicEntries(entries: LibraryEntry[], topic: string): LibraryEntry[] {
-  const getTypeIndex = (entry: LibraryEntry): number => LIBRARY_CONTENT_TYPES.indexOf(entry.contentType);
   return entries
     .filter((entry) => entry.topics.includes(topic))
     .sort(

@@ -1,4 +1,4 @@
-import type { VocabularyIndex, VocabularyPhrase } from './vocabulary';
+import { getQueryKey, type VocabularyIndex, type VocabularyPhrase } from './vocabulary';
 
 /** How many other words may stand between the words of a phrase, as in "legs feel so heavy". */
 const MAXIMUM_GAP_WORD_COUNT = 3;
@@ -28,7 +28,7 @@ function findPhrasesAt(keys: string[], firstIndex: number, vocabulary: Vocabular
 
 /** Finds the vocabulary's phrases in `words`. A word belongs to one match: the longest, then the most compact. */
 export function matchPhrases(words: string[], vocabulary: VocabularyIndex): PhraseMatch[] {
-  const keys = words.map(vocabulary.getKey);
+  const keys = words.map((word) => getQueryKey(word, vocabulary));
   const candidates = keys
     .flatMap((_key, index) => findPhrasesAt(keys, index, vocabulary))
     .sort(

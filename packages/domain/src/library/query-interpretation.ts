@@ -1,7 +1,7 @@
 import { CRISIS_TOPIC, isCrisisText } from './crisis';
 import { matchPhrases, type PhraseMatch } from './phrase-matching';
 import type { SpellChecker } from './spelling';
-import type { VocabularyIndex } from './vocabulary';
+import { getQueryKey, type VocabularyIndex } from './vocabulary';
 import { splitWords } from './words';
 
 const MAXIMUM_WORD_COUNT = 24;
@@ -12,19 +12,24 @@ const WEIGHT_PER_EXTRA_WORD = 0.25;
 /** People name the complaint before its setting: "dizzy when walking". */
 const WEIGHT_DECAY_PER_MATCH = 0.9;
 const MINIMUM_TOPIC_WEIGHT = 0.5;
+/** For the condition's own topic, when the other words name none. It ranks below a title that has those words. */
+const CONDITION_TOPIC_WEIGHT = 0.4;
 
 export type SearchLanguage = { vocabulary: VocabularyIndex; spellChecker: SpellChecker };
 
 /** One idea of a query. An entry satisfies it with every word of any alternative, or a word that starts with `prefix`. */
 export type QueryClause = { alternatives: string[][]; prefix?: string };
 
+/** `weight` is at most 1. */
+type TopicWeight = { topic: string; weight: number };
+
 export type LibraryQuery = {
   /** The text that was searched for, if it differs from the typed text by a spelling correction. */
   correctedText: string | null;
   isCrisis: boolean;
   clauses: QueryClause[];
-  /** The best topic has the weight 1. */
-  topicWeights: { topic: string; weight: number }[];
+  /** The best topic first. */
+  topicWeights: TopicWeight[];
 };
 
 function resolveSpelling(
@@ -42,7 +47,7 @@ function resolveSpelling(
   return { words, correctedText: correctedWords.join() === finishedWords.join() ? null : words.join(' ') };
 }
 
-function computeTopicWeights(matches: PhraseMatch[]): LibraryQuery['topicWeights'] {
+function computeTopicWeights(matches: PhraseMatch[]): TopicWeight[] {
   const weights = new Map<string, number>();
   matches.forEach(({ wordIndexes, phrases }, matchIndex) => {
     const termWeight = 1 + WEIGHT_PER_EXTRA_WORD * (wordIndexes.length - 1);
@@ -55,7 +60,8 @@ function computeTopicWeights(matches: PhraseMatch[]): LibraryQuery['topicWeights
   const maximumWeight = Math.max(...weights.values());
   return [...weights]
     .map(([topic, weight]) => ({ topic, weight: weight / maximumWeight }))
-    .filter(({ weight }) => weight >= MINIMUM_TOPIC_WEIGHT);
+    .filter(({ weight }) => weight >= MINIMUM_TOPIC_WEIGHT)
+    .sort((first, second) => second.weight - first.weight);
 }
 
 /** Returns the vocabulary's phrases and, as matches without phrases, the other words that are not stop words. */
@@ -63,13 +69,24 @@ function findIdeas(words: string[], vocabulary: VocabularyIndex): PhraseMatch[] 
   const matches = matchPhrases(words, vocabulary);
   const matchedIndexes = new Set(matches.flatMap((match) => match.wordIndexes));
   const otherWords = words.flatMap((word, index) =>
-    matchedIndexes.has(index) || vocabulary.stopKeys.has(vocabulary.getKey(word))
+    matchedIndexes.has(index) || vocabulary.stopKeys.has(getQueryKey(word, vocabulary))
       ? []
       : [{ wordIndexes: [index], phrases: [] }],
   );
-  const ideas: PhraseMatch[] = [...matches, ...otherWords];
-  const specificIdeas = ideas.filter(({ phrases }) => !phrases.some(({ term }) => term === vocabulary.conditionTerm));
-  return specificIdeas.length > 0 ? specificIdeas : ideas;
+  return [...matches, ...otherWords];
+}
+
+/** Drops the condition's name from a query that has other ideas, and weighs the topics of the rest. */
+function weighIdeas(
+  allIdeas: PhraseMatch[],
+  conditionTerm: string,
+): { ideas: PhraseMatch[]; topicWeights: TopicWeight[] } {
+  const conditionPhrase = allIdeas.flatMap(({ phrases }) => phrases).find(({ term }) => term === conditionTerm);
+  const ideas = allIdeas.filter(({ phrases }) => !phrases.some(({ term }) => term === conditionTerm));
+  if (ideas.length === 0) return { ideas: allIdeas, topicWeights: computeTopicWeights(allIdeas) };
+  const topicWeights = computeTopicWeights(ideas);
+  if (topicWeights.length > 0 || !conditionPhrase) return { ideas, topicWeights };
+  return { ideas, topicWeights: [{ topic: conditionPhrase.topic, weight: CONDITION_TOPIC_WEIGHT }] };
 }
 
 /** Turns any text into clauses and topics. The server and the offline search both run the result. */
@@ -82,7 +99,7 @@ export function interpretQuery(
     .slice(0, MAXIMUM_WORD_COUNT)
     .map((word) => [...word].slice(0, MAXIMUM_WORD_LENGTH).join(''));
   const { words, correctedText } = resolveSpelling(typedWords, spellChecker, isExact);
-  const ideas = findIdeas(words, vocabulary);
+  const { ideas, topicWeights } = weighIdeas(findIdeas(words, vocabulary), vocabulary.conditionTerm);
 
   const lastWord = typedWords.at(-1) ?? '';
   const canBePrefix = lastWord.length >= MINIMUM_PREFIX_LENGTH && !vocabulary.wordCounts.has(lastWord);
@@ -96,6 +113,10 @@ export function interpretQuery(
 
   const hasCrisisTerm = ideas.some(({ phrases }) => phrases.some(({ topic, term }) => topic === CRISIS_TOPIC && term));
   const isCrisis = hasCrisisTerm || isCrisisText(text) || isCrisisText(words.join(' '));
-  const topicWeights = isCrisis ? [{ topic: CRISIS_TOPIC, weight: 1 }] : computeTopicWeights(ideas);
-  return { correctedText, isCrisis, clauses, topicWeights };
+  return {
+    correctedText,
+    isCrisis,
+    clauses,
+    topicWeights: isCrisis ? [{ topic: CRISIS_TOPIC, weight: 1 }] : topicWeights,
+  };
 }

@@ -1,9 +1,12 @@
-import type { VocabularyIndex } from './vocabulary';
+import { getEnglishWords } from './english-words';
+import { getQueryKey, type VocabularyIndex } from './vocabulary';
 
 const MINIMUM_CORRECTED_LENGTH = 4;
 const MINIMUM_COMPLETED_LENGTH = 2;
 const MINIMUM_COMPOUND_PART_LENGTH = 3;
 const MINIMUM_LENGTH_FOR_TWO_EDITS = 6;
+/** Publishers misspell words too, so a word that the entries hold this rarely may still be corrected. */
+const MAXIMUM_MISSPELLING_COUNT = 2;
 
 export type SpellChecker = {
   isKnownWord(word: string): boolean;
@@ -37,25 +40,40 @@ function sortByFrequency(wordCounts: Iterable<[string, number]>): string[] {
   return [...wordCounts].sort((first, second) => second[1] - first[1]).map(([word]) => word);
 }
 
+function findWordAtDistance(word: string, candidates: string[], distance: number): string | undefined {
+  return candidates.find(
+    (candidate) =>
+      Math.abs(candidate.length - word.length) <= distance &&
+      (distance === 1 || candidate[0] === word[0]) &&
+      computeEditDistance(word, candidate) === distance,
+  );
+}
+
 /** A word of the vocabulary is preferred to a word of the entries, and a frequent word to a rare one. */
 export function createSpellChecker(vocabulary: VocabularyIndex, entryWordCounts: Map<string, number>): SpellChecker {
   const vocabularyWords = sortByFrequency(vocabulary.wordCounts);
-  const entryWordsByInitial = new Map<string, string[]>();
-  for (const word of sortByFrequency(entryWordCounts)) {
-    const words = entryWordsByInitial.get(word.charAt(0)) ?? [];
-    words.push(word);
-    entryWordsByInitial.set(word.charAt(0), words);
-  }
-  const listCandidates = (word: string): string[] =>
-    vocabularyWords.concat(entryWordsByInitial.get(word.charAt(0)) ?? []);
+  const entryWords = sortByFrequency(entryWordCounts);
+  const candidatesByInitial = new Map<string, string[]>();
+  const isVocabularyWord = (word: string): boolean => vocabulary.knownKeys.has(getQueryKey(word, vocabulary));
 
-  function findWordAtDistance(word: string, distance: number): string | undefined {
-    return listCandidates(word).find(
-      (candidate) =>
-        Math.abs(candidate.length - word.length) <= distance &&
-        (distance === 1 || candidate[0] === word[0]) &&
-        computeEditDistance(word, candidate) === distance,
-    );
+  /** Returns the vocabulary's words, then their inflections and the entries' words that share the first letter of `word`. */
+  function listCandidates(word: string): string[] {
+    const initial = word.charAt(0);
+    const hasInitial = (candidate: string): boolean => candidate.startsWith(initial);
+    const candidates =
+      candidatesByInitial.get(initial) ??
+      vocabularyWords.concat(
+        [...getEnglishWords()].filter(hasInitial).filter(isVocabularyWord),
+        entryWords.filter(hasInitial),
+      );
+    if (/[a-z]/.test(initial)) candidatesByInitial.set(initial, candidates);
+    return candidates;
+  }
+
+  function isKnownWord(word: string): boolean {
+    if (vocabulary.knownKeys.has(vocabulary.getKey(word)) || getEnglishWords().has(word)) return true;
+    const entryCount = entryWordCounts.get(word) ?? 0;
+    return entryCount > MAXIMUM_MISSPELLING_COUNT || (entryCount > 0 && !findWordAtDistance(word, vocabularyWords, 1));
   }
 
   function splitCompound(word: string): string[] | undefined {
@@ -67,19 +85,23 @@ export function createSpellChecker(vocabulary: VocabularyIndex, entryWordCounts:
   }
 
   return {
-    isKnownWord: (word) => entryWordCounts.has(word) || vocabulary.knownKeys.has(vocabulary.getKey(word)),
+    isKnownWord,
     completeWord: (prefix) =>
       prefix.length < MINIMUM_COMPLETED_LENGTH
         ? undefined
         : listCandidates(prefix).find(
-            (candidate) => candidate.startsWith(prefix) && !vocabulary.stopKeys.has(vocabulary.getKey(candidate)),
+            (candidate) =>
+              candidate !== prefix &&
+              candidate.startsWith(prefix) &&
+              !vocabulary.stopKeys.has(vocabulary.getKey(candidate)),
           ),
     correctWord(word) {
       if (word.length < MINIMUM_CORRECTED_LENGTH || /\d/.test(word)) return [word];
-      const closeWord = findWordAtDistance(word, 1);
+      const candidates = listCandidates(word);
+      const closeWord = findWordAtDistance(word, candidates, 1);
       if (closeWord) return [closeWord];
       if (word.length < MINIMUM_LENGTH_FOR_TWO_EDITS) return [word];
-      return splitCompound(word) ?? [findWordAtDistance(word, 2) ?? word];
+      return splitCompound(word) ?? [findWordAtDistance(word, candidates, 2) ?? word];
     },
   };
 }

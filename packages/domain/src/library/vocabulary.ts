@@ -1,4 +1,4 @@
-import { splitWords, stemWord } from './words';
+import { removeDerivation, splitWords, stemWord } from './words';
 
 /** Every list of words or phrases in the vocabulary is one comma-separated string. */
 export type LibraryTopic = {
@@ -60,6 +60,8 @@ export function indexVocabulary(vocabulary: LibraryVocabulary): VocabularyIndex 
     return equivalentStems.get(stem) ?? stem;
   };
 
+  const stopKeys = new Set(splitWords(vocabulary.stopWords).map(getKey));
+
   const wordCounts = new Map<string, number>();
   const countWord = (word: string): void => void wordCounts.set(word, (wordCounts.get(word) ?? 0) + 1);
   splitWords([vocabulary.stopWords, ...vocabulary.equivalentWords].join()).forEach(countWord);
@@ -70,17 +72,25 @@ export function indexVocabulary(vocabulary: LibraryVocabulary): VocabularyIndex 
     words.forEach(countWord);
     const keys = words.map(getKey);
     const [firstKey] = keys;
-    if (firstKey) phrasesByFirstKey.set(firstKey, [...(phrasesByFirstKey.get(firstKey) ?? []), { ...phrase, keys }]);
+    // A lone word with a stop word's stem would match that stop word: "feelings" in every "I feel".
+    if (!firstKey || (keys.length === 1 && stopKeys.has(firstKey))) continue;
+    phrasesByFirstKey.set(firstKey, [...(phrasesByFirstKey.get(firstKey) ?? []), { ...phrase, keys }]);
   }
 
   return {
     conditionTerm: vocabulary.conditionTerm,
     wordCounts,
     phrasesByFirstKey,
-    stopKeys: new Set(splitWords(vocabulary.stopWords).map(getKey)),
+    stopKeys,
     knownKeys: new Set([...wordCounts.keys()].map(getKey)),
     getKey,
   };
+}
+
+/** Returns the key of a query's word, or that of the word it is derived from if the vocabulary has only that one. */
+export function getQueryKey(word: string, { getKey, knownKeys }: VocabularyIndex): string {
+  const rootKey = getKey(removeDerivation(word));
+  return !knownKeys.has(getKey(word)) && knownKeys.has(rootKey) ? rootKey : getKey(word);
 }
 
 /** Returns the topics whose publishers' terms occur in `title`, in the order of their first occurrence. */

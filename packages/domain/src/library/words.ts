@@ -22,5 +22,12 @@ export function stemWord(word: string): string {
   if (word.length <= 3) return word;
   const singular = word.replace(/(.{3,})ness$/, '$1').replace(/([^su])s$/, '$1');
   const stem = removeVerbEnding(singular).replace(/(..[^aeiou])y$/, '$1i');
-  return stem.endsWith('e') && !SHORT_SYLLABLE.test(stem.slice(0, -1)) ? stem.slice(0, -1) : stem;
+  const hasSilentE = stem.length > 3 && stem.endsWith('e') && !SHORT_SYLLABLE.test(stem.slice(0, -1));
+  return hasSilentE ? stem.slice(0, -1) : stem;
+}
+
+/** Returns the word that an adjective or adverb is made from, such as "weak" for "weaker". It may not be a word. */
+export function removeDerivation(word: string): string {
+  const root = /^(.{4,}?)(?:er|est|ly|ish|ful|y)$/.exec(word)?.[1];
+  return root === undefined ? word : root.replace(/([^aeioulsfz])\1$/, '$1');
 }

@@ -1,4 +1,4 @@
-import { RANKING_POINTS, type LibraryQuery, type QueryClause } from '@daymark/domain';
+import { RANKING_POINTS, type LibraryContentType, type LibraryQuery, type QueryClause } from '@daymark/domain';
 import { sql, type RawBuilder } from 'kysely';
 
 /** The tsvector labels of each field. */
@@ -35,9 +35,11 @@ export function buildPartialMatch({ clauses }: LibraryQuery): RawBuilder<boolean
   return buildTextMatch(clauses, 'any', '||');
 }
 
-export function buildScore({ clauses, topicWeights }: LibraryQuery): RawBuilder<number> {
-  const awardPoints = (condition: RawBuilder<boolean>, points: number): RawBuilder<number> =>
-    sql`case when ${condition} then ${points}::real else 0 end`;
+function awardPoints(condition: RawBuilder<unknown>, points: number): RawBuilder<number> {
+  return sql`case when ${condition} then ${points}::real else 0 end`;
+}
+
+function buildScore({ clauses, topicWeights }: LibraryQuery): RawBuilder<number> {
   const topicPoints = sql`case when has_assigned_topics
     then ${RANKING_POINTS.assignedTopic}::real else ${RANKING_POINTS.topic}::real end`;
   const terms = [
@@ -50,4 +52,21 @@ export function buildScore({ clauses, topicWeights }: LibraryQuery): RawBuilder<
     ...(clauses.length > 1 ? [awardPoints(buildTextMatch(clauses, 'title'), RANKING_POINTS.wholeQueryInTitle)] : []),
   ];
   return sql`(${sql.join(terms, sql` + `)})`;
+}
+
+/** Returns the `order by` list for the matches of `contentType`. `topic` is the one that the request is limited to. */
+export function buildOrder(query: LibraryQuery, contentType: LibraryContentType, topic?: string): RawBuilder<unknown> {
+  const topics = query.topicWeights.map((topicWeight) => topicWeight.topic);
+  const score = buildScore(query);
+  const tieBreakers = sql`has_assigned_topics, starter_index is null,
+    array_position(topics, ${topic ?? topics[0] ?? null}::text), starter_index, octet_length(title), id`;
+  if (contentType !== 'guide' || topics.length < 2) return sql`${score} desc, ${tieBreakers}`;
+
+  const bestTopic = sql`case ${sql.join(
+    topics.map((id) => sql`when ${id} = any(topics) then ${id}::text`),
+    sql` `,
+  )} end`;
+  const isLeader = sql`topics && ${topics}::text[]
+    and row_number() over (partition by ${bestTopic} order by ${score} desc, ${tieBreakers}) = 1`;
+  return sql`${score} + ${awardPoints(isLeader, RANKING_POINTS.topicLeader)} desc, ${tieBreakers}`;
 }

@@ -10,7 +10,7 @@ import {
 import { sql, type RawBuilder } from 'kysely';
 import type { Queryable } from '../../database/database';
 import { getSearchLanguage } from './library-state';
-import { buildFullMatch, buildPartialMatch, buildScore } from './search-expressions';
+import { buildFullMatch, buildOrder, buildPartialMatch } from './search-expressions';
 
 type Matches = { condition: RawBuilder<boolean>; counts: LibrarySearchResponse['counts'] };
 
@@ -42,7 +42,7 @@ async function findMatches(database: Queryable, request: LibrarySearchRequest, q
 async function loadPage(
   database: Queryable,
   { condition, counts }: Matches,
-  page: { contentTypes: readonly LibraryContentType[]; offset: number; score: RawBuilder<number>; topic?: string },
+  page: { contentTypes: readonly LibraryContentType[]; offset: number; query: LibraryQuery; topic?: string },
 ): Promise<LibraryEntry[]> {
   const entries: LibraryEntry[] = [];
   let remainingOffset = page.offset;
@@ -53,13 +53,7 @@ async function loadPage(
         .select(['title', 'summary', 'url', 'source', 'contentType', 'topics'])
         .where(condition)
         .where('contentType', '=', contentType)
-        .orderBy(page.score, 'desc')
-        .orderBy('hasAssignedTopics')
-        .orderBy(sql`starter_index is null`)
-        .orderBy(sql`array_position(topics, ${page.topic ?? null}::text)`)
-        .orderBy('starterIndex')
-        .orderBy(sql`octet_length(title)`)
-        .orderBy('id')
+        .orderBy(buildOrder(page.query, contentType, page.topic))
         .offset(remainingOffset)
         .limit(LIBRARY_PAGE_SIZE - entries.length)
         .execute();
@@ -79,8 +73,7 @@ export async function searchLibrary(
   const query = interpretQuery(request.query, language, { isExact: request.spelling === 'exact' });
   const matches = await findMatches(database, request, query);
   const contentTypes = LIBRARY_CONTENT_TYPES.filter((type) => type === (request.contentType ?? type));
-  const topic = request.topic ?? query.topicWeights[0]?.topic;
-  const entries = await loadPage(database, matches, { contentTypes, offset, topic, score: buildScore(query) });
+  const entries = await loadPage(database, matches, { contentTypes, offset, query, topic: request.topic });
   const matchCount = contentTypes.reduce((total, type) => total + matches.counts[type], 0);
   return {
     entries: query.isCrisis && offset === 0 ? [CRISIS_ENTRY, ...entries] : entries,
