@@ -44,7 +44,7 @@ function addImportCommand(group: CommandGroup, context: AdminContext): void {
     async run({ args: [file = ''], options, services: { database }, actor, now, progress, resolvePath }) {
       const isDryRun = options.dryRun ?? false;
       const rows = await readLibraryFile(resolvePath(file));
-      progress.update(`Checking ${rows.length} rows`);
+      progress.update(`Checking rows: ${rows.length}`);
       const result = await database.transaction().execute(async (transaction) => {
         const imported = await importRows(transaction, rows, {
           isDryRun,
