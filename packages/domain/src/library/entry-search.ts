@@ -58,7 +58,7 @@ export function searchEntries(entries: IndexedEntry[], query: LibraryQuery): Lib
     const score = computeSum([
       ...topicWeights.map(({ weight }) => weight * RANKING_POINTS.topic),
       ...hits.map(({ isInTitle }) => (isInTitle ? RANKING_POINTS.clauseInTitle : 0)),
-      ...hits.map(({ isInSummary }) => (isInSummary ? RANKING_POINTS.clauseInSummary : 0)),
+      ...hits.map(({ isInTitle, isInSummary }) => (isInSummary && !isInTitle ? RANKING_POINTS.clauseInSummary : 0)),
       hits.length > 1 && hits.every(({ isInTitle }) => isInTitle) ? RANKING_POINTS.wholeQueryInTitle : 0,
     ]);
     const isTopicGuide = entry.contentType === 'guide' && topicWeights.length > 0;

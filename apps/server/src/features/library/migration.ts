@@ -22,9 +22,11 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       updated_at timestamptz not null default now()
     );
     create index library_entries_search_vector on library_entries using gin (search_vector) with (fastupdate = off);
-    create index library_entries_guide_topics on library_entries using gin (topics) with (fastupdate = off)
+    -- The first page of a search reads only guides, which this index finds without visiting the research.
+    create index library_entries_guides on library_entries using gin (search_vector, topics) with (fastupdate = off)
       where content_type = 'guide';
     create index library_entries_topics on library_entries using gin (topics) with (fastupdate = off);
+    create index library_entries_visible on library_entries (content_type) where not is_hidden;
     create index library_entries_hidden on library_entries (url) where is_hidden;
 
     create table library_state (

@@ -47,8 +47,10 @@ function buildScore({ clauses, topicWeights }: LibraryQuery): RawBuilder<number>
     ...topicWeights.map(
       ({ topic, weight }) => sql`${awardPoints(sql`${topic} = any(topics)`, weight)} * ${topicPoints}`,
     ),
-    ...clauses.map((clause) => awardPoints(buildTextMatch([clause], 'title'), RANKING_POINTS.clauseInTitle)),
-    ...clauses.map((clause) => awardPoints(buildTextMatch([clause], 'summary'), RANKING_POINTS.clauseInSummary)),
+    ...clauses.map(
+      (clause) => sql`case when ${buildTextMatch([clause], 'title')} then ${RANKING_POINTS.clauseInTitle}::real
+        else ${awardPoints(buildTextMatch([clause], 'summary'), RANKING_POINTS.clauseInSummary)} end`,
+    ),
     ...(clauses.length > 1 ? [awardPoints(buildTextMatch(clauses, 'title'), RANKING_POINTS.wholeQueryInTitle)] : []),
   ];
   return sql`(${sql.join(terms, sql` + `)})`;

@@ -1,4 +1,4 @@
-import { convert } from 'html-to-text';
+import { compile } from 'html-to-text';
 import { createProblemRow, type SourceRow } from './source-row';
 
 const MAXIMUM_SUMMARY_LENGTH = 280;
@@ -7,9 +7,10 @@ const RETRACTION_NOTICE =
 
 const sentenceSegmenter = new Intl.Segmenter('en', { granularity: 'sentence' });
 
-export function convertHtmlToText(html: string): string {
-  return convert(html, { wordwrap: false, selectors: [{ selector: 'a', options: { ignoreHref: true } }] });
-}
+export const convertHtmlToText = compile({
+  wordwrap: false,
+  selectors: [{ selector: 'a', options: { ignoreHref: true } }],
+});
 
 /** Returns the leading sentences of the first paragraph that fit in a result, or the start of a longer first sentence. */
 export function shortenSummary(text: string): string {
