@@ -1,5 +1,6 @@
 const ESM_ONLY_PACKAGES = [
   'nanoid',
+  'unpdf',
   'fontkit',
   'brotli',
   'dfa',
@@ -17,7 +18,11 @@ exports.createNodeProject = function createNodeProject(displayName, testMatch) {
     displayName,
     testMatch,
     testEnvironment: 'node',
-    transform: { '\\.(m?js|tsx?)$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+    // Global lookups are slow in jest's sandbox, which numeric code notices.
+    sandboxInjectedGlobals: ['Math'],
+    // unpdf exports this entry for `import` only, and jest loads it with `require`.
+    moduleNameMapper: { '^unpdf/pdfjs$': '<rootDir>/node_modules/unpdf/dist/pdfjs.mjs' },
+    transform: { '\\.([cm]?js|tsx?)$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
     transformIgnorePatterns: [`/node_modules/(?!(.*/node_modules/)?(${ESM_ONLY_PACKAGES.join('|')})/)`],
   };
 };

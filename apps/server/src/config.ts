@@ -22,7 +22,10 @@ const environmentSchema = z.object({
   MAIL_FROM: z
     .string('is required')
     .regex(/^[^\r\n]+@[^\r\n]+$/, 'must be an address, such as "Study <study@example.org>"'),
-  FILE_STORE_URL: createUrlSchema(['file:', 's3:']),
+  FILE_STORE_URL: createUrlSchema(['file:', 's3:']).regex(
+    /^(file:\/\/\/|s3:\/\/[^:/@]+:[^/@]+@[^/?]+)/,
+    'must be file:///directory or s3://accessKeyId:secretAccessKey@bucket',
+  ),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });

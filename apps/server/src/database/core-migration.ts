@@ -6,7 +6,6 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       is_only_row boolean primary key default true check (is_only_row),
       epoch uuid not null default gen_random_uuid()
     );
-    insert into database_state default values;
 
     create table accounts (
       id uuid primary key default gen_random_uuid(),

@@ -1,9 +1,10 @@
 import { sql } from 'kysely';
 import { writeAuditEntry } from '../audit/audit-log';
+import { createApp } from '../create-app';
 import { enrollParticipant } from '../testing/enroll-participant';
 import { createTestDatabase } from '../testing/test-database';
 import { startTestServer, type TestServer } from '../testing/test-server';
-import { createDatabase } from './database';
+import { assertDatabaseReachable, createDatabase } from './database';
 import { migrateDatabase } from './migrate';
 
 let server: TestServer;
@@ -62,4 +63,22 @@ test('every table with a participant_id, except the audit log, loses its rows wi
       and not exists (select from pg_constraint where conrelid = to_regclass(table_name) and confdeltype = 'c')`);
 
   expect(rows).toEqual([{ table_name: 'audit_entries' }]);
+});
+
+describe('a database that does not exist', () => {
+  const createMissingDatabase = () => createDatabase(`${server.config.databaseUrl}_missing`);
+
+  test('is reported with the variable and the address, and without credentials', async () => {
+    const { host, pathname } = new URL(server.config.databaseUrl);
+
+    await expect(assertDatabaseReachable(createMissingDatabase())).rejects.toThrow(
+      `DATABASE_URL at ${host}${pathname}_missing`,
+    );
+  });
+
+  test('makes the server live but not ready', async () => {
+    const app = createApp({ ...server, database: createMissingDatabase() });
+
+    expect([(await app.request('/health')).status, (await app.request('/ready')).status]).toEqual([200, 503]);
+  });
 });

@@ -32,6 +32,8 @@ export async function migrateDatabase(database: Database): Promise<void> {
     const migrator = new Migrator({ db: database, provider: { getMigrations: async () => MIGRATIONS } });
     const { error } = await migrator.migrateToLatest();
     if (error) throw error;
+    // Backups omit this row, so a restored database gets a new epoch here, like a new one.
+    await lockConnection.query('insert into database_state default values on conflict do nothing');
   } finally {
     // Closing the connection releases the lock.
     lockConnection.release(true);

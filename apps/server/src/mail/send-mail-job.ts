@@ -92,7 +92,8 @@ async function attemptDelivery(transaction: Queryable, messageId: number, servic
   const failure = { lastError: describeSmtpError(error), isFinal: isRecipientRefused(error) };
   services.logger.warn({ messageId, kind: message.kind, ...failure }, 'mail not sent');
   await recordFailure(transaction, message, failure);
-  return failure.isFinal ? null : error;
+  // graphile-worker stores the message of a job's error, so it gets the description without the address.
+  return failure.isFinal ? null : new Error(failure.lastError);
 }
 
 export const sendMailJob = defineJob<{ messageId: number }>({

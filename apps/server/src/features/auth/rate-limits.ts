@@ -17,6 +17,7 @@ export const RATE_LIMITS = {
   passwordFailuresPerClient: { points: 100, duration: 900, message: PASSWORD_MESSAGE },
   codeMailsPerEmail: { points: 10, duration: 3600, message: MAIL_MESSAGE },
   codeMailsPerClient: { points: 300, duration: 3600, message: MAIL_MESSAGE },
+  consentsPerAccount: { points: 30, duration: 3600, message: 'Too many consent forms. Please try again in an hour.' },
 };
 
 type RateLimitName = keyof typeof RATE_LIMITS;

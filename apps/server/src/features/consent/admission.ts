@@ -20,7 +20,10 @@ export function findOpenConsent(consents: ConsentRecord[], studyId: string): Con
 async function joinMainStudy(transaction: Queryable, { accountId, request, consents, now }: Signing): Promise<string> {
   const withdrawnAt = consents.findLast(({ studyId }) => studyId === MAIN_STUDY_ID)?.withdrawnAt;
   if (withdrawnAt && Date.parse(request.signedAt) < Date.parse(withdrawnAt)) {
-    throw new ApiError('consentRefused', 'You signed this form before you left the study. Please sign it again.');
+    throw new ApiError(
+      'consentRefused',
+      "This form is dated before you left the study. Please check your phone's date and time, and sign it again.",
+    );
   }
   const eligibility = verifyEligibility(request, now);
   // A participant is active once there is a profile, which someone who rejoins may already have.

@@ -8,11 +8,15 @@ import {
   MS_PER_HOUR,
   type EligibilityAnswers,
   type EligibilityCriterion,
+  type SignatureStroke,
 } from '@daymark/domain';
 import { ApiError } from '../../http/api-error';
 
 const MAXIMUM_CLOCK_SKEW_MS = MS_PER_DAY;
 const MAXIMUM_UTC_OFFSET_MS = 14 * MS_PER_HOUR;
+
+/** The cost of rendering grows with the length of the ink, here in multiples of the signature's own size. */
+const MAXIMUM_RELATIVE_INK_LENGTH = 1000;
 
 const CRITERION_DESCRIPTIONS: Record<EligibilityCriterion, string> = {
   age: 'be 18 or older',
@@ -37,6 +41,21 @@ function assertNamePrintable(name: string): void {
   );
 }
 
+function assertInkRenderable(strokes: SignatureStroke[]): void {
+  let inkLength = 0;
+  let size = 0;
+  const [originX, originY] = strokes[0]![0]!;
+  for (const points of strokes) {
+    for (const [index, [x, y]] of points.entries()) {
+      const [previousX, previousY] = points[index - 1] ?? [x, y];
+      inkLength += Math.hypot(x - previousX, y - previousY);
+      size = Math.max(size, Math.hypot(x - originX, y - originY));
+    }
+  }
+  if (inkLength <= MAXIMUM_RELATIVE_INK_LENGTH * size) return;
+  throw new ApiError('consentRefused', 'That signature has too many lines. Please sign again, or type your name.');
+}
+
 function assertSigningTimePlausible({ signedAt, signedDate }: ConsentRequest, now: Date): void {
   const isInFuture = Date.parse(signedAt) > now.getTime() + MAXIMUM_CLOCK_SKEW_MS;
   if (isInFuture || Math.abs(countDaysBetween(signedAt.slice(0, 10), signedDate)) > 1) {
@@ -52,6 +71,7 @@ export function assertConsentComplete(request: ConsentRequest, document: Consent
   assertNamePrintable(signedName);
   if (isSignatureBlank(signature)) throw new ApiError('consentRefused', 'The signature is blank. Please sign again.');
   if (signature.method === 'typed') assertNamePrintable(signature.text);
+  else assertInkRenderable(signature.strokes);
   assertSigningTimePlausible(request, now);
 }
 

@@ -2,6 +2,7 @@ import { consentRecordSchema, consentRequestSchema, idSchema } from '@daymark/co
 import { z } from 'zod';
 import { ApiError } from '../../http/api-error';
 import { defineRoute, type Route } from '../../http/route';
+import { consumeRateLimit } from '../auth/rate-limits';
 import type { Feature } from '../feature';
 import { CONSENT_FILE_TYPES, getConsentFileKey, getConsentFileUrl, type ConsentFileType } from './consent-files';
 import { renderConsentJob } from './render-consent-job';
@@ -15,7 +16,10 @@ const signConsentRoute = defineRoute({
   body: consentRequestSchema,
   maximumBodyByteCount: 1024 * 1024,
   response: consentRecordSchema,
-  handle: ({ session, body }, services) => signConsent(services, session, body),
+  async handle({ session, body }, services) {
+    await consumeRateLimit(services, 'consentsPerAccount', session.accountId);
+    return signConsent(services, session, body);
+  },
 });
 
 function defineFileRoute(fileType: ConsentFileType, summary: string): Route {

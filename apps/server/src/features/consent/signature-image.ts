@@ -1,50 +1,58 @@
 import type { Signature } from '@daymark/contracts';
 import type { SignatureStroke } from '@daymark/domain';
-import { renderAsync, Resvg, type BBox } from '@resvg/resvg-js';
-import { html } from 'hono/html';
-import { FONT_PATHS } from './fonts';
+import { renderAsync, Resvg } from '@resvg/resvg-js';
+import { openRegularFont } from './fonts';
 
 const INK_COLOR = '#1D1B2E';
 const STROKE_WIDTH_POINTS = 2.5;
-const WORD_GAP_POINTS = 12;
+const PATH_SEGMENT_COUNT = 16;
+const FONT_SIZE_POINTS = 40;
 const PADDING_POINTS = 8;
 const LONG_SIDE_PIXELS = 1200;
-const FONT_OPTIONS = { loadSystemFonts: false, fontFiles: [FONT_PATHS.regular] };
+const FONT_OPTIONS = { loadSystemFonts: false };
 
 function buildSvg(element: string, viewBox: number[]): string {
   return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox.join(' ')}">${element}</svg>`;
 }
 
-function measureElement(element: string): BBox | undefined {
-  return new Resvg(buildSvg(element, [0, 0, 1, 1]), { font: FONT_OPTIONS }).getBBox();
+/** Draws the glyphs' outlines, because resvg's own text layout overlaps the letters of Devanagari clusters. */
+function buildTextElement(text: string): string {
+  const font = openRegularFont();
+  const scale = FONT_SIZE_POINTS / font.unitsPerEm;
+  const words = text.normalize('NFC').split(/(?= )/);
+  let pathData = '';
+  let penX = 0;
+  // Each word is shaped by the rules of its own script.
+  for (const { glyphs, positions } of words.map((word) => font.layout(word))) {
+    for (const [index, { xOffset, yOffset, xAdvance }] of positions.entries()) {
+      pathData += glyphs[index]!.path.translate(penX + xOffset, yOffset)
+        .scale(scale, -scale)
+        .toSVG();
+      penX += xAdvance;
+    }
+  }
+  return `<path d="${pathData}" fill="${INK_COLOR}"/>`;
 }
 
-/** resvg shapes a text element by the rules of its first script, so each word is an element of its own. */
-function buildTextElement(text: string): string {
-  let wordElements = '';
-  let nextX = 0;
-  for (const word of text.normalize('NFC').split(/\s+/)) {
-    const element = String(html`<text x="${nextX}" font-family="Noto Sans" font-size="40">${word}</text>`);
-    const bounds = measureElement(element);
-    if (!bounds) continue;
-    wordElements += element;
-    nextX = bounds.x + bounds.width + WORD_GAP_POINTS;
-  }
-  return `<g transform="skewX(-10)" fill="${INK_COLOR}">${wordElements}</g>`;
+/** The time to fill one path grows quadratically with its crossings, so a stroke is drawn as many short paths. */
+function buildStrokePaths(points: SignatureStroke): string[] {
+  return Array.from({ length: Math.ceil(points.length / PATH_SEGMENT_COUNT) }, (_, index) => {
+    const pathPoints = points.slice(index * PATH_SEGMENT_COUNT, (index + 1) * PATH_SEGMENT_COUNT + 1);
+    // The first point is repeated, so that a single touch draws a dot.
+    return `<path d="M${pathPoints[0]}L${pathPoints.join(' ')}"/>`;
+  });
 }
 
 function buildStrokeElement(strokes: SignatureStroke[]): string {
-  // Each stroke repeats its first point, so that a single touch draws a dot.
-  const pathData = strokes.map((points) => `M${points[0]}L${points.join(' ')}`).join('');
-  return `<path d="${pathData}" fill="none" stroke="${INK_COLOR}" stroke-width="${STROKE_WIDTH_POINTS}"
-    stroke-linecap="round" stroke-linejoin="round"/>`;
+  return `<g fill="none" stroke="${INK_COLOR}" stroke-width="${STROKE_WIDTH_POINTS}" stroke-linecap="round"
+    stroke-linejoin="round">${strokes.flatMap(buildStrokePaths).join('')}</g>`;
 }
 
 /** Returns a PNG that is fitted around the ink, so that a signature that touches the pad's edges is not clipped. */
 export async function renderSignature(signature: Signature): Promise<Buffer> {
   const inkElement =
     signature.method === 'typed' ? buildTextElement(signature.text) : buildStrokeElement(signature.strokes);
-  const bounds = measureElement(inkElement);
+  const bounds = new Resvg(buildSvg(inkElement, [0, 0, 1, 1]), { font: FONT_OPTIONS }).getBBox();
   if (!bounds) throw new Error('signature has no visible ink');
   const width = bounds.width + 2 * PADDING_POINTS;
   const height = bounds.height + 2 * PADDING_POINTS;
