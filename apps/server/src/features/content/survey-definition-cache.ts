@@ -1,16 +1,11 @@
 import type { SurveyDefinition } from '@daymark/domain';
-import type { Database, Queryable } from '../../database/database';
+import type { Queryable } from '../../database/database';
+import { memoizePerDatabase } from '../../database/per-database';
 
 /** A published version never changes, so an entry is never invalidated. Misses are not cached. */
 export type SurveyDefinitionCache = Map<string, SurveyDefinition>;
 
-const cachesByDatabase = new WeakMap<Database, SurveyDefinitionCache>();
-
-export function getSurveyDefinitionCache(database: Database): SurveyDefinitionCache {
-  const cache: SurveyDefinitionCache = cachesByDatabase.get(database) ?? new Map();
-  cachesByDatabase.set(database, cache);
-  return cache;
-}
+export const getSurveyDefinitionCache = memoizePerDatabase((): SurveyDefinitionCache => new Map());
 
 export function createSurveyDefinitionFinder(
   database: Queryable,

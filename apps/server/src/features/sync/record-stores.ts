@@ -35,8 +35,8 @@ const ENVELOPE_COLUMNS = {
 /** A handler with the statements that are generated from its columns. */
 export type RecordStore = {
   handler: RecordHandler;
-  /** Takes participantId, receivedAt and a JSON array of rows. Returns the rows that became conflicts. */
-  insertRows: PreparedStatement<{ id: string }>;
+  /** Takes a JSON array of `{ participantId, receivedAt, rows }`. Returns the rows that became conflicts. */
+  insertRows: PreparedStatement<{ participantId: string; id: string }>;
   /** Takes participantId, an exclusive lower and an inclusive upper bound of `sequence`. */
   selectRows: PreparedStatement<Selectable<RecordColumns>>;
 };
@@ -56,11 +56,12 @@ function createRecordStore(handler: RecordHandler): RecordStore {
       `insert-${handler.type}`,
       `with inserted as (
         insert into ${table} (participant_id, received_at, ${columnNames.map(toSqlName).join(', ')})
-        select $1::uuid, $2::timestamptz, *
-        from json_to_recordset($3) as uploaded (${columns.map(([name, type]) => `"${name}" ${type}`).join(', ')})
-        returning id, is_conflict
+        select "participantId", "receivedAt", uploaded.*
+        from jsonb_to_recordset($1) as uploads ("participantId" uuid, "receivedAt" timestamptz, rows jsonb),
+          jsonb_to_recordset(rows) as uploaded (${columns.map(([name, type]) => `"${name}" ${type}`).join(', ')})
+        returning participant_id, id, is_conflict
       )
-      select id from inserted where is_conflict`,
+      select participant_id, id from inserted where is_conflict`,
     ),
     selectRows: definePreparedStatement(
       `select-${handler.type}`,

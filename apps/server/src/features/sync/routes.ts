@@ -3,20 +3,11 @@ import {
   MAXIMUM_UPLOAD_BYTE_COUNT,
   uploadRequestSchema,
   uploadResponseSchema,
-  type UploadResult,
 } from '@daymark/contracts';
 import { z } from 'zod';
-import type { Database } from '../../database/database';
 import { defineRoute } from '../../http/route';
-import { getSurveyDefinitionCache } from '../content';
 import { cursorSchema, downloadRecords } from './download-records';
-import { storeRecords, type Upload } from './store-records';
-
-/** Stores `upload` in a transaction of its own. */
-export function uploadRecords(database: Database, upload: Upload): Promise<UploadResult[]> {
-  const definitionCache = getSurveyDefinitionCache(database);
-  return database.transaction().execute((transaction) => storeRecords(transaction, upload, definitionCache));
-}
+import { uploadRecords } from './upload-records';
 
 export const uploadRoute = defineRoute({
   method: 'post',

@@ -1,91 +1,72 @@
-import { MAIN_STUDY_ID, type SyncRecord, type UploadResult } from '@daymark/contracts';
+import type { UploadResult } from '@daymark/contracts';
 import type { Queryable } from '../../database/database';
-import { RecordRejection, type UploadContext } from '../../records/record-handler';
+import { ApiError } from '../../http/api-error';
 import { createSurveyDefinitionFinder, type SurveyDefinitionCache } from '../content';
-import { isCoveredByConsent, type ConsentPeriod } from './consent-coverage';
-import { parseRecord, type ParsedRecord, type ValidRecord } from './parse-record';
+import { checkUpload, type CheckedUpload } from './check-upload';
+import { parseUpload, type ParsedUpload, type Upload } from './parse-upload';
 import { RECORD_STORES, type RecordStore } from './record-stores';
-import { lockUploadState } from './upload-state';
+import { lockUploadStates, type LockMode } from './upload-state';
 
-export type Upload = { participantId: string; records: unknown[]; receivedAt: Date };
+type StoreOptions = { lockMode: LockMode; definitionCache: SurveyDefinitionCache };
 
-/** The accepted records of one type, with their rows. */
-type InsertBatch = { records: SyncRecord[]; rows: object[] };
-
-async function buildRow(
-  { record, store: { handler } }: ValidRecord,
-  consents: ConsentPeriod[],
-  context: UploadContext,
-): Promise<object> {
-  const { id, consentVersion, recordedAt, timeZone } = record;
-  const studyId = handler.getStudyId ? await handler.getStudyId(record, context) : MAIN_STUDY_ID;
-  const envelope = { id, studyId, consentVersion, recordedAt, timeZone };
-  if (!isCoveredByConsent(consents, envelope)) throw new RecordRejection('outsideConsent');
-  return Object.assign(envelope, await handler.toRow(record, context));
+/** Inserts the records of one type with one statement, and adds to each upload's `conflictIds`. */
+async function insertRecords(transaction: Queryable, store: RecordStore, uploads: Map<string, CheckedUpload>): Promise<void> {
+  const inserts = [...uploads.values()].flatMap(({ context, inserts }) => {
+    const insert = inserts.get(store);
+    return insert ? [{ context, ...insert }] : [];
+  });
+  if (inserts.length === 0) return;
+  const rowsByUpload = inserts.map(({ context: { participantId, receivedAt }, rows }) => ({ participantId, receivedAt, rows }));
+  const conflicts = await store.insertRows(transaction, [JSON.stringify(rowsByUpload)]);
+  for (const { participantId, id } of conflicts) uploads.get(participantId)?.conflictIds.add(id);
+  for (const { records, context } of inserts) await store.handler.afterInsert?.(records, context);
 }
 
-/** Returns the ids of the records that became conflicts. */
-async function insertBatches(batches: Map<RecordStore, InsertBatch>, context: UploadContext): Promise<string[]> {
-  const { transaction, participantId, receivedAt } = context;
-  const conflictIds: string[] = [];
-  for (const [{ handler, insertRows }, { records, rows }] of batches) {
-    const conflicts = await insertRows(transaction, [participantId, receivedAt, JSON.stringify(rows)]);
-    conflictIds.push(...conflicts.map(({ id }) => id));
-    await handler.afterInsert?.(records, context);
-  }
-  return conflictIds;
+function getFinalResults({ results, conflictIds }: CheckedUpload): UploadResult[] {
+  return results.map((result) => (conflictIds.has(result.id) ? { id: result.id, status: 'conflict' } : result));
 }
 
 /**
- * Stores the valid records in `transaction`, and returns one result per record, in order. Throws `consentRequired` if
- * the participant has withdrawn.
+ * Stores `uploads`, each of a different participant, and returns the results of each. An upload has null, and is not
+ * stored, if its participant has withdrawn or the lock was skipped.
  */
-export async function storeRecords(
+export async function storeUploads(
   transaction: Queryable,
-  { participantId, records, receivedAt }: Upload,
-  definitionCache: SurveyDefinitionCache = new Map(),
+  uploads: ParsedUpload[],
+  { lockMode, definitionCache }: StoreOptions,
+): Promise<(UploadResult[] | null)[]> {
+  const states = await lockUploadStates(transaction, uploads, lockMode);
+  const findSurveyDefinition = createSurveyDefinitionFinder(transaction, definitionCache);
+  const checkedUploads = new Map<string, CheckedUpload>();
+  for (const { participantId, receivedAt, records } of uploads) {
+    const state = states.get(participantId);
+    if (!state) continue;
+    const { sharingPreferences } = state;
+    const context = { transaction, participantId, receivedAt, sharingPreferences, findSurveyDefinition };
+    checkedUploads.set(participantId, await checkUpload(records, state, context));
+  }
+  for (const store of RECORD_STORES.values()) await insertRecords(transaction, store, checkedUploads);
+  return uploads.map(({ participantId }) => {
+    const checkedUpload = checkedUploads.get(participantId);
+    return checkedUpload ? getFinalResults(checkedUpload) : null;
+  });
+}
+
+/** Waits for the participant's lock. Throws `consentRequired` if the participant has withdrawn. */
+export async function storeUpload(
+  transaction: Queryable,
+  upload: ParsedUpload,
+  definitionCache: SurveyDefinitionCache,
 ): Promise<UploadResult[]> {
-  const parsedRecords = records.map(parseRecord);
-  const recordIds = parsedRecords.map(({ id }) => id);
-  const state = await lockUploadState(transaction, participantId, recordIds);
-  const context: UploadContext = {
-    transaction,
-    participantId,
-    receivedAt,
-    sharingPreferences: state.sharingPreferences,
-    findSurveyDefinition: createSurveyDefinitionFinder(transaction, definitionCache),
-  };
-  const knownIds = new Set<string | null>(state.storedRecords.map(({ id }) => id));
-  const batches = new Map<RecordStore, InsertBatch>();
+  const [results] = await storeUploads(transaction, [upload], { lockMode: 'wait', definitionCache });
+  // Not participantWithdrawn, which clears the phone: this session may be a new one whose consent is still queued.
+  if (!results) throw new ApiError('consentRequired');
+  return results;
+}
 
-  async function addRecord(parsed: ParsedRecord, sequence: number): Promise<UploadResult> {
-    const { id } = parsed;
-    // Checked first, so that a stored record stays a duplicate even if today's rules would reject it.
-    if (knownIds.has(id)) return { id, status: 'duplicate' };
-    try {
-      if ('rejection' in parsed) throw parsed.rejection;
-      const row = await buildRow(parsed, state.consents, context);
-      const batch = batches.get(parsed.store) ?? { records: [], rows: [] };
-      batch.records.push(parsed.record);
-      batch.rows.push(Object.assign(row, { sequence }));
-      batches.set(parsed.store, batch);
-      knownIds.add(id);
-      return { id, status: 'accepted' };
-    } catch (error) {
-      if (!(error instanceof RecordRejection)) throw error;
-      return { id, status: 'rejected', error: error.toDetail() };
-    }
-  }
-
-  const results: UploadResult[] = [];
-  for (const [index, parsed] of parsedRecords.entries()) {
-    results.push(await addRecord(parsed, state.firstSequence + index));
-  }
-
-  // A retried conflict is a conflict again, since the phone may not have received the first response.
-  const storedConflictIds = state.storedRecords.filter(({ isConflict }) => isConflict).map(({ id }) => id);
-  const conflictIds = new Set<string | null>([...storedConflictIds, ...(await insertBatches(batches, context))]);
-  return results.map((result) => (conflictIds.has(result.id) ? { id: result.id, status: 'conflict' } : result));
+/** Stores the valid records in the caller's `transaction`, and returns one result per record, in order. */
+export function storeRecords(transaction: Queryable, upload: Upload): Promise<UploadResult[]> {
+  return storeUpload(transaction, parseUpload(upload), new Map());
 }
 
 /** Removes everything that the participant typed, from the records of every type. */

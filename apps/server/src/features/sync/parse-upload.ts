@@ -8,7 +8,7 @@ export type ParsedRecord = ValidRecord | { id: string | null; rejection: RecordR
 
 const identifiedSchema = recordEnvelopeSchema.pick({ id: true });
 
-export function parseRecord(input: unknown): ParsedRecord {
+function parseRecord(input: unknown): ParsedRecord {
   const { data: envelope, error } = recordEnvelopeSchema.safeParse(input);
   if (error) {
     const id = identifiedSchema.safeParse(input).data?.id ?? null;
@@ -25,4 +25,11 @@ export function parseRecord(input: unknown): ParsedRecord {
   }
   envelope.payload = payload.data;
   return { id, record: envelope as SyncRecord, store };
+}
+
+export type Upload = { participantId: string; records: unknown[]; receivedAt: Date };
+export type ParsedUpload = Omit<Upload, 'records'> & { records: ParsedRecord[] };
+
+export function parseUpload({ participantId, records, receivedAt }: Upload): ParsedUpload {
+  return { participantId, receivedAt, records: records.map(parseRecord) };
 }
