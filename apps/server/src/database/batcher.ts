@@ -13,7 +13,9 @@ type Call<Input, Output> = { input: Input; key: unknown; resolve(output: Output)
  * Returns a function whose concurrent calls share database round trips. No timer delays a call: it runs at the end of
  * the current event loop iteration, or, while `maximumConcurrency` batches are running, with the next batch.
  */
-export function createBatcher<Input, Output>(options: BatcherOptions<Input, Output>): (input: Input) => Promise<Output> {
+export function createBatcher<Input, Output>(
+  options: BatcherOptions<Input, Output>,
+): (input: Input) => Promise<Output> {
   const waitingCalls = new Set<Call<Input, Output>>();
   const runningKeys = new Set<unknown>();
   let runningBatchCount = 0;

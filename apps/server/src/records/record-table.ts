@@ -17,7 +17,11 @@ export type RecordColumns = {
   isConflict: Generated<boolean>;
 };
 
-/** Creates the table of a record type, with `columns` after those of `records`. */
+/**
+ * Creates the table of a record type, with `columns` after those of `records`. Any further index that starts with
+ * participant_id must be partial, as the one here is: otherwise the planner can choose it over the primary key for the
+ * upload's lookup of an id, which then scans all of the participant's rows.
+ */
 export async function createRecordTable(
   database: Kysely<unknown>,
   tableName: string,
@@ -27,8 +31,8 @@ export async function createRecordTable(
     create table ${sql.table(tableName)} (
       ${columns},
       primary key (participant_id, id),
-      unique (participant_id, sequence),
       foreign key (participant_id) references participants on delete cascade
-    ) inherits (records)
+    ) inherits (records);
+    create unique index on ${sql.table(tableName)} (participant_id, sequence) where not is_conflict;
   `.execute(database);
 }

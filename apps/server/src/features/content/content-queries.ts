@@ -9,6 +9,20 @@ export async function getContentRevision(database: Queryable): Promise<string> {
   return (await database.selectFrom('contentState').select('revision').executeTakeFirstOrThrow()).revision;
 }
 
+export async function findConsentDocument(
+  database: Queryable,
+  studyId: string,
+  version: string,
+): Promise<ConsentDocument | undefined> {
+  const row = await database
+    .selectFrom('consentDocuments')
+    .select('document')
+    .where('studyId', '=', studyId)
+    .where('version', '=', version)
+    .executeTakeFirst();
+  return row?.document;
+}
+
 export async function findNewestConsentDocument(
   database: Queryable,
   studyId: string,

@@ -168,8 +168,13 @@ test('GET /consent-documents/{studyId} needs no session and includes the content
   expect(consentDocumentSchema.parse(body).contentHash).toMatch(/^[\da-f]{64}$/);
 });
 
-test('GET /consent-documents/{studyId} gives 404 for an unknown study', async () => {
-  expect(await server.request('GET', '/consent-documents/unknown')).toMatchObject({ status: 404 });
+test('GET /consent-documents/{studyId}?version= gives an earlier version', async () => {
+  await publishFiles({ ...buildSubStudyFiles('rest'), ...buildSubStudyFiles('rest', { version: '2' }) });
+  expect((await server.request('GET', '/consent-documents/rest?version=1')).body.version).toBe('1');
+});
+
+test.each(['unknown', 'heat?version=9'])('GET /consent-documents/%s gives 404', async (resource) => {
+  expect(await server.request('GET', `/consent-documents/${resource}`)).toMatchObject({ status: 404 });
 });
 
 test('GET /announcements lists a scheduled announcement first, once its time has come', async () => {

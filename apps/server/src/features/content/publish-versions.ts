@@ -4,7 +4,7 @@ import type { SurveyDefinition } from '@daymark/domain';
 import type { Queryable } from '../../database/database';
 import { compareVersions, ContentError, type ContentChange, type ContentFile } from './content-file';
 import type { ConsentSource } from './content-kinds';
-import { findNewestConsentDocument } from './content-queries';
+import { findConsentDocument, findNewestConsentDocument } from './content-queries';
 
 export type Publication = {
   transaction: Queryable;
@@ -40,14 +40,9 @@ export async function publishConsent(
 ): Promise<ContentChange[]> {
   const { transaction, publishedAt, allowUnapproved } = publication;
   const { studyId, version, requiresReconsent, irbApproval } = file.value;
-  const published = await transaction
-    .selectFrom('consentDocuments')
-    .select('document')
-    .where('studyId', '=', studyId)
-    .where('version', '=', version)
-    .executeTakeFirst();
+  const published = await findConsentDocument(transaction, studyId, version);
   if (published) {
-    assertUnchanged(file, published.document);
+    assertUnchanged(file, published);
     return [];
   }
 

@@ -1,20 +1,35 @@
-import { announcementsResponseSchema, consentDocumentSchema, idSchema, studyContentSchema } from '@daymark/contracts';
+import {
+  announcementsResponseSchema,
+  consentDocumentSchema,
+  idSchema,
+  studyContentSchema,
+  versionSchema,
+} from '@daymark/contracts';
 import { z } from 'zod';
 import { ApiError } from '../../http/api-error';
 import { defineRoute } from '../../http/route';
-import { findNewestConsentDocument, getContentState, getStudyContent, listAnnouncements } from './content-queries';
+import {
+  findConsentDocument,
+  findNewestConsentDocument,
+  getContentState,
+  getStudyContent,
+  listAnnouncements,
+} from './content-queries';
 import { renderPrivacyPage } from './privacy-page';
 
 const consentDocumentRoute = defineRoute({
   method: 'get',
   path: '/consent-documents/{studyId}',
-  summary: "Get the newest version of a study's consent",
+  summary: "Get a study's consent, by default its newest version",
   access: 'public',
   params: z.object({ studyId: idSchema }),
+  query: z.object({ version: versionSchema.optional() }),
   response: consentDocumentSchema,
-  async handle({ params }, { database }) {
-    const document = await findNewestConsentDocument(database, params.studyId);
-    if (!document) throw new ApiError('notFound', "This study isn't open yet. Please try again later.");
+  async handle({ params: { studyId }, query: { version } }, { database }) {
+    const document = await (version === undefined
+      ? findNewestConsentDocument(database, studyId)
+      : findConsentDocument(database, studyId, version));
+    if (!document) throw new ApiError('notFound', "That consent form isn't available. Please try again later.");
     return document;
   },
 });

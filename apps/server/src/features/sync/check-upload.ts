@@ -27,7 +27,11 @@ async function buildRow(
 }
 
 /** Decides, in request order, which of one participant's `records` to insert. */
-export async function checkUpload(records: ParsedRecord[], state: UploadState, context: UploadContext): Promise<CheckedUpload> {
+export async function checkUpload(
+  records: ParsedRecord[],
+  state: UploadState,
+  context: UploadContext,
+): Promise<CheckedUpload> {
   const knownIds = new Set<string | null>(state.storedRecords.map(({ id }) => id));
   const inserts: CheckedUpload['inserts'] = new Map();
 

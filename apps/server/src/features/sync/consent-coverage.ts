@@ -10,6 +10,7 @@ type RecordOrigin = { studyId: string; consentVersion: string; recordedAt: strin
 export function isCoveredByConsent(allConsents: ConsentPeriod[], record: RecordOrigin): boolean {
   const consents = allConsents.filter(({ studyId }) => studyId === record.studyId);
   if (!consents.some(({ version }) => version === record.consentVersion)) return false;
+  if (consents.every(({ withdrawnAtMs }) => withdrawnAtMs === null)) return true;
 
   const recordedAtMs = Date.parse(record.recordedAt);
   const hasEnded = ({ withdrawnAtMs }: ConsentPeriod): boolean =>

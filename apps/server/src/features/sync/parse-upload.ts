@@ -1,4 +1,5 @@
-import { isRecordType, RECORD_TYPES, recordEnvelopeSchema, type SyncRecord } from '@daymark/contracts';
+import { isRecordType, recordEnvelopeSchema, type SyncRecord } from '@daymark/contracts';
+import { z } from 'zod';
 import { describeValidationError } from '../../http/api-error';
 import { createInvalidRecordRejection, type RecordRejection } from '../../records/record-handler';
 import { RECORD_STORES, type RecordStore } from './record-stores';
@@ -6,10 +7,11 @@ import { RECORD_STORES, type RecordStore } from './record-stores';
 export type ValidRecord = { id: string; record: SyncRecord; store: RecordStore };
 export type ParsedRecord = ValidRecord | { id: string | null; rejection: RecordRejection };
 
+const envelopeSchema = z.compile(recordEnvelopeSchema);
 const identifiedSchema = recordEnvelopeSchema.pick({ id: true });
 
 function parseRecord(input: unknown): ParsedRecord {
-  const { data: envelope, error } = recordEnvelopeSchema.safeParse(input);
+  const { data: envelope, error } = envelopeSchema.safeParse(input);
   if (error) {
     const id = identifiedSchema.safeParse(input).data?.id ?? null;
     return { id, rejection: createInvalidRecordRejection(describeValidationError(error, 'record')) };
@@ -19,7 +21,7 @@ function parseRecord(input: unknown): ParsedRecord {
   const store = isRecordType(type) && RECORD_STORES.get(type);
   if (!store) return { id, rejection: createInvalidRecordRejection(`type: "${type}" is not a record type`) };
 
-  const payload = RECORD_TYPES[store.handler.type].payloadSchema.safeParse(envelope.payload);
+  const payload = store.payloadSchema.safeParse(envelope.payload);
   if (payload.error) {
     return { id, rejection: createInvalidRecordRejection(describeValidationError(payload.error, 'payload')) };
   }

@@ -1,5 +1,6 @@
-import type { RecordType } from '@daymark/contracts';
+import { RECORD_TYPES, type RecordType } from '@daymark/contracts';
 import type { Selectable } from 'kysely';
+import { z } from 'zod';
 import { definePreparedStatement, type PreparedStatement } from '../../database/prepared-statement';
 import type { RecordHandler } from '../../records/record-handler';
 import type { RecordColumns } from '../../records/record-table';
@@ -32,10 +33,11 @@ const ENVELOPE_COLUMNS = {
   timeZone: 'text',
 };
 
-/** A handler with the statements that are generated from its columns. */
+/** A handler with its compiled schema, and the statements that are generated from its columns. */
 export type RecordStore = {
   handler: RecordHandler;
-  /** Takes a JSON array of `{ participantId, receivedAt, rows }`. Returns the rows that became conflicts. */
+  payloadSchema: z.ZodType;
+  /** Takes JSON rows, then participantId and receivedAt by each row's `uploadIndex`. Returns the new conflicts. */
   insertRows: PreparedStatement<{ participantId: string; id: string }>;
   /** Takes participantId, an exclusive lower and an inclusive upper bound of `sequence`. */
   selectRows: PreparedStatement<Selectable<RecordColumns>>;
@@ -49,16 +51,18 @@ function createRecordStore(handler: RecordHandler): RecordStore {
   const table = toSqlName(handler.table);
   const columns = Object.entries({ ...ENVELOPE_COLUMNS, ...handler.columns });
   const columnNames = columns.map(([name]) => name);
+  const quotedNames = columnNames.map((name) => `"${name}"`);
+  const columnDefinitions = columns.map(([name, type]) => `"${name}" ${type}`);
   const downloadedNames = columnNames.filter((name) => !handler.uploadOnlyColumns?.includes(name));
   return {
     handler,
+    payloadSchema: z.compile(RECORD_TYPES[handler.type].payloadSchema),
     insertRows: definePreparedStatement(
       `insert-${handler.type}`,
       `with inserted as (
         insert into ${table} (participant_id, received_at, ${columnNames.map(toSqlName).join(', ')})
-        select "participantId", "receivedAt", uploaded.*
-        from jsonb_to_recordset($1) as uploads ("participantId" uuid, "receivedAt" timestamptz, rows jsonb),
-          jsonb_to_recordset(rows) as uploaded (${columns.map(([name, type]) => `"${name}" ${type}`).join(', ')})
+        select ($2::uuid[])["uploadIndex" + 1], ($3::timestamptz[])["uploadIndex" + 1], ${quotedNames.join(', ')}
+        from json_to_recordset($1) as uploaded ("uploadIndex" integer, ${columnDefinitions.join(', ')})
         returning participant_id, id, is_conflict
       )
       select participant_id, id from inserted where is_conflict`,

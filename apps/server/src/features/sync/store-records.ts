@@ -10,14 +10,21 @@ import { lockUploadStates, type LockMode } from './upload-state';
 type StoreOptions = { lockMode: LockMode; definitionCache: SurveyDefinitionCache };
 
 /** Inserts the records of one type with one statement, and adds to each upload's `conflictIds`. */
-async function insertRecords(transaction: Queryable, store: RecordStore, uploads: Map<string, CheckedUpload>): Promise<void> {
+async function insertRecords(
+  transaction: Queryable,
+  store: RecordStore,
+  uploads: Map<string, CheckedUpload>,
+): Promise<void> {
   const inserts = [...uploads.values()].flatMap(({ context, inserts }) => {
     const insert = inserts.get(store);
     return insert ? [{ context, ...insert }] : [];
   });
   if (inserts.length === 0) return;
-  const rowsByUpload = inserts.map(({ context: { participantId, receivedAt }, rows }) => ({ participantId, receivedAt, rows }));
-  const conflicts = await store.insertRows(transaction, [JSON.stringify(rowsByUpload)]);
+  const conflicts = await store.insertRows(transaction, [
+    JSON.stringify(inserts.flatMap(({ rows }, uploadIndex) => rows.map((row) => Object.assign(row, { uploadIndex })))),
+    inserts.map(({ context }) => context.participantId),
+    inserts.map(({ context }) => context.receivedAt.toISOString()),
+  ]);
   for (const { participantId, id } of conflicts) uploads.get(participantId)?.conflictIds.add(id);
   for (const { records, context } of inserts) await store.handler.afterInsert?.(records, context);
 }
@@ -52,21 +59,19 @@ export async function storeUploads(
   });
 }
 
-/** Waits for the participant's lock. Throws `consentRequired` if the participant has withdrawn. */
-export async function storeUpload(
+/**
+ * Stores the valid records in the caller's `transaction`, and returns one result per record, in order. Waits for the
+ * participant's lock, and throws `consentRequired` if the participant has withdrawn.
+ */
+export async function storeRecords(
   transaction: Queryable,
-  upload: ParsedUpload,
-  definitionCache: SurveyDefinitionCache,
+  upload: Upload,
+  definitionCache: SurveyDefinitionCache = new Map(),
 ): Promise<UploadResult[]> {
-  const [results] = await storeUploads(transaction, [upload], { lockMode: 'wait', definitionCache });
+  const [results] = await storeUploads(transaction, [parseUpload(upload)], { lockMode: 'wait', definitionCache });
   // Not participantWithdrawn, which clears the phone: this session may be a new one whose consent is still queued.
   if (!results) throw new ApiError('consentRequired');
   return results;
-}
-
-/** Stores the valid records in the caller's `transaction`, and returns one result per record, in order. */
-export function storeRecords(transaction: Queryable, upload: Upload): Promise<UploadResult[]> {
-  return storeUpload(transaction, parseUpload(upload), new Map());
 }
 
 /** Removes everything that the participant typed, from the records of every type. */

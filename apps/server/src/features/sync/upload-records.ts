@@ -4,7 +4,7 @@ import type { Database } from '../../database/database';
 import { memoizePerDatabase } from '../../database/per-database';
 import { getSurveyDefinitionCache } from '../content';
 import { parseUpload, type ParsedUpload, type Upload } from './parse-upload';
-import { storeUpload, storeUploads } from './store-records';
+import { storeRecords, storeUploads } from './store-records';
 
 /** The cost of a smaller upload is mostly its round trips. A larger one would only delay the others. */
 const MAXIMUM_SHARED_RECORD_COUNT = 20;
@@ -25,11 +25,10 @@ const getSharedUploader = memoizePerDatabase((database) => {
  * this upload or fails, the upload runs in a transaction of its own, so an error reaches only the upload that causes it.
  */
 export async function uploadRecords(database: Database, upload: Upload): Promise<UploadResult[]> {
-  const parsedUpload = parseUpload(upload);
   if (upload.records.length <= MAXIMUM_SHARED_RECORD_COUNT) {
-    const results = await getSharedUploader(database)(parsedUpload).catch(() => null);
+    const results = await getSharedUploader(database)(parseUpload(upload)).catch(() => null);
     if (results) return results;
   }
   const definitionCache = getSurveyDefinitionCache(database);
-  return database.transaction().execute((transaction) => storeUpload(transaction, parsedUpload, definitionCache));
+  return database.transaction().execute((transaction) => storeRecords(transaction, upload, definitionCache));
 }

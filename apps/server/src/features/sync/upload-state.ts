@@ -78,6 +78,9 @@ export async function lockUploadStates(
     .map(({ participantId, records }) => ({ participant_id: participantId, record_ids: records.map(({ id }) => id) }));
   const states = await selectStates(transaction, [JSON.stringify(lockedUploads)]);
   return new Map(
-    states.map(({ participantId, ...state }) => [participantId, { ...state, lastSequence: lastSequences.get(participantId)! }]),
+    states.map(({ participantId, ...state }) => [
+      participantId,
+      { ...state, lastSequence: lastSequences.get(participantId)! },
+    ]),
   );
 }
