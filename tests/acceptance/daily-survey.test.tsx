@@ -5,6 +5,7 @@ import { openAccountStore } from '../../apps/mobile/src/data/session/session-sto
 import {
   answerSliders,
   buildSurveyRecord,
+  DEFAULT_PROFILE,
   renderApp,
   saveEarly,
   skipQuestions,
@@ -21,6 +22,13 @@ beforeAll(async () => {
 afterAll(() => server.stop());
 
 const MINUTE_MS = 60_000;
+
+/** Launches the app for a new participant who joined this morning, or on a further phone of `options.participant`. */
+async function renderJoinedApp(options = {}) {
+  const { profile, signedAt = options.now ?? '2027-01-11T08:00:00-05:00' } = options;
+  const participant = options.participant ?? (await server.enrollParticipant({ signedAt }));
+  return server.renderSignedInApp({ ...options, participant, profile: { ...DEFAULT_PROFILE, ...profile } });
+}
 
 function listResponses({ participantId }) {
   const statement =
@@ -66,14 +74,17 @@ async function finishSetup(app) {
 
 /** Returns a participant with a profile and `records`, whose own phone is switched off. */
 async function createParticipant(records = []) {
-  const app = await server.renderSignedInApp({ prepare: (store) => saveRecords(store, records) });
+  const app = await renderJoinedApp({
+    signedAt: '2027-01-01T08:00:00-05:00',
+    prepare: (store) => saveRecords(store, records),
+  });
   await app.quit();
   return app.participant;
 }
 
 describe('the reminder', () => {
   const renderWithPermission = (options = {}) =>
-    server.renderSignedInApp({
+    renderJoinedApp({
       ...options,
       prepare(_store, { notifications }) {
         notifications.permission = 'granted';
@@ -158,7 +169,7 @@ describe('the reminder', () => {
 
 describe('the survey', () => {
   it('check 5: shows "Done for today" when it is opened again, and makes no second response', async () => {
-    const app = await server.renderSignedInApp();
+    const app = await renderJoinedApp();
     await submitFromHome(app, 6);
 
     await app.press(/^Done for today/);
@@ -169,7 +180,7 @@ describe('the survey', () => {
   });
 
   it('check 6: shows a comparison participant no MS questions, and stores none', async () => {
-    const app = await server.renderSignedInApp({ profile: { hasMs: 'no', diagnosisYear: null, msType: null } });
+    const app = await renderJoinedApp({ profile: { hasMs: 'no', diagnosisYear: null, msType: null } });
     await startSurvey(app);
 
     await skipQuestions(app, 10);
@@ -183,7 +194,7 @@ describe('the survey', () => {
   });
 
   it('field report 11: opened at 23:58 and saved at 00:02, counts for the date on screen', async () => {
-    const app = await server.renderSignedInApp({ now: '2027-01-11T23:58:00-05:00' });
+    const app = await renderJoinedApp({ now: '2027-01-11T23:58:00-05:00' });
     await startSurvey(app);
     tapScore(4);
 
@@ -195,7 +206,7 @@ describe('the survey', () => {
   });
 
   it('field report 12: keeps 0 and a skipped slider distinct, on screen and on the server', async () => {
-    const app = await server.renderSignedInApp();
+    const app = await renderJoinedApp();
     await startSurvey(app);
 
     await answerSliders(app, [0, null]);
@@ -208,11 +219,11 @@ describe('the survey', () => {
 
   it('shows the first response on a second phone that submitted the same date', async () => {
     const participant = await createParticipant();
-    const secondPhone = await server.renderSignedInApp({ participant, seed: 2 });
+    const secondPhone = await renderJoinedApp({ participant, seed: 2 });
     await setConnected(secondPhone, false);
     await submitFromHome(secondPhone, 9);
     await secondPhone.quit();
-    const firstPhone = await server.renderSignedInApp({ participant, seed: 3 });
+    const firstPhone = await renderJoinedApp({ participant, seed: 3 });
     await submitFromHome(firstPhone, 2);
     await waitForResponses(participant, [{ answers: { fatigue: 2 } }]);
     await firstPhone.quit();
@@ -222,11 +233,11 @@ describe('the survey', () => {
     await secondPhone.press(/^Done for today/);
 
     expect(await screen.findByLabelText('Fatigue, 2 out of 10')).toBeOnTheScreen();
-    expect(await listResponses(participant)).toMatchObject([{ is_conflict: false }, { is_conflict: true }]);
+    await waitForResponses(participant, [{ is_conflict: false }, { is_conflict: true }]);
   });
 
   it('field report 3: stays done when a new version is published on the same day', async () => {
-    const app = await server.renderSignedInApp();
+    const app = await renderJoinedApp();
     await submitFromHome(app);
     const store = await openAccountStore(app.platform, app.participant.accountId);
 
@@ -243,7 +254,7 @@ describe('the survey', () => {
 
 describe('uploads', () => {
   it('check 11: a survey that was submitted offline reaches the database on reconnecting', async () => {
-    const app = await server.renderSignedInApp();
+    const app = await renderJoinedApp();
     await setConnected(app, false);
     await submitFromHome(app);
     await expectPendingCount(app, 1);
@@ -255,7 +266,7 @@ describe('uploads', () => {
   });
 
   it('field report 7: a double tap on Save and a lost response make one row', async () => {
-    const app = await server.renderSignedInApp();
+    const app = await renderJoinedApp();
     app.platform.network.interceptor = async ({ method }, forward) => {
       const response = await forward();
       return method === 'POST' ? Promise.reject(new TypeError('Network request failed')) : response;
@@ -277,7 +288,7 @@ describe('uploads', () => {
   });
 
   it('field report 8: a survey that gets 500, then 401, is uploaded after the next sign-in', async () => {
-    const app = await server.renderSignedInApp();
+    const app = await renderJoinedApp();
     app.platform.network.interceptor = async () => new Response('', { status: 500 });
     await submitFromHome(app);
     await server.queryRows('delete from sessions where account_id = $1', [app.participant.accountId]);
@@ -311,7 +322,7 @@ describe('uploads', () => {
 
   it('field report 10: a second account neither sees nor uploads the pending survey of the first', async () => {
     const secondParticipant = await createParticipant();
-    const app = await server.renderSignedInApp();
+    const app = await renderJoinedApp();
     await setConnected(app, false);
     await submitFromHome(app);
     for (const name of ['More', 'Sign out', 'Yes, sign out', 'Sign out anyway']) await app.press(name);
