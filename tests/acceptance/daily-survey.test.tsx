@@ -13,6 +13,7 @@ import {
   submitShortSurvey,
   tapScore,
 } from '../../apps/mobile/src/testing';
+import { completePermissions, signInWithCode } from './support/joining-steps';
 import { startStudyServer, type StudyServer } from './support/study-server';
 
 let server: StudyServer;
@@ -54,23 +55,7 @@ async function expectPendingCount(app, expectedCount) {
   expect(await screen.findByLabelText(`Uploads, ${expectedCount} waiting`)).toBeOnTheScreen();
 }
 
-async function signIn(app, { email }) {
-  await app.press('Sign in');
-  await app.type('Email address', email);
-  await app.press('Email me a code');
-  await screen.findByText('Check your email');
-  await server.runJobs();
-  await app.type('6-digit code', server.inbox.getCode(email));
-  await app.press('Sign in');
-}
-
-/** Skips this phone's permission steps, until Home appears. */
-async function finishSetup(app) {
-  await screen.findByText(/^(Not now|Start today’s survey)$/);
-  if (!screen.queryByText('Not now')) return;
-  await app.press('Not now');
-  await finishSetup(app);
-}
+const signIn = (app, { email }) => signInWithCode({ app, server, email });
 
 /** Returns a participant with a profile and `records`, whose own phone is switched off. */
 async function createParticipant(records = []) {
@@ -219,11 +204,11 @@ describe('the survey', () => {
 
   it('shows the first response on a second phone that submitted the same date', async () => {
     const participant = await createParticipant();
-    const secondPhone = await renderJoinedApp({ participant, seed: 2 });
+    const secondPhone = await renderJoinedApp({ participant });
     await setConnected(secondPhone, false);
     await submitFromHome(secondPhone, 9);
     await secondPhone.quit();
-    const firstPhone = await renderJoinedApp({ participant, seed: 3 });
+    const firstPhone = await renderJoinedApp({ participant });
     await submitFromHome(firstPhone, 2);
     await waitForResponses(participant, [{ answers: { fatigue: 2 } }]);
     await firstPhone.quit();
@@ -307,10 +292,10 @@ describe('uploads', () => {
     const participant = await createParticipant(
       scores.map((fatigue) => buildSurveyRecord(addDays('2027-01-11', -fatigue), { fatigue })),
     );
-    const app = await renderApp(await server.createPhone({ seed: 2 }));
+    const app = await renderApp(await server.createPhone());
 
     await signIn(app, participant);
-    await finishSetup(app);
+    await completePermissions({ app });
 
     expect(
       listDailySurveys(await openAccountStore(app.platform, participant.accountId), {}).map(
@@ -330,7 +315,7 @@ describe('uploads', () => {
     await setConnected(app, true);
 
     await signIn(app, secondParticipant);
-    await finishSetup(app);
+    await completePermissions({ app });
 
     expect(screen.getByRole('heading', { name: 'Your first survey is ready' })).toBeOnTheScreen();
     await expectPendingCount(app, 0);

@@ -20,7 +20,9 @@ const ILLUSTRATION_WIDTH = 200;
 export function EmptyState({ illustration, title, message, action, children }: EmptyStateProps): ReactElement {
   return (
     <Stack style={styles.container}>
-      {illustration && <Illustration name={illustration} width={ILLUSTRATION_WIDTH} style={styles.centered} />}
+      {illustration && (
+        <Illustration name={illustration} width={ILLUSTRATION_WIDTH} isRounded style={styles.centered} />
+      )}
       <Text variant="title3" align="center">
         {title}
       </Text>

@@ -41,7 +41,7 @@ export function Illustration({ name, width, height, isRounded, style }: Illustra
         width="100%"
         height="100%"
         viewBox={`0 0 ${viewBox.width} ${viewBox.height}`}
-        preserveAspectRatio="xMidYMax slice"
+        preserveAspectRatio="xMidYMid slice"
       >
         <Drawing palette={PALETTES[colorScheme]} />
       </Svg>

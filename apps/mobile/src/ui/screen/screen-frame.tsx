@@ -23,7 +23,12 @@ export type ScreenFrameProps = {
   children?: ReactNode;
 };
 
-type ScrollState = { isUnderStatusBar?: boolean; hasContentAbove?: boolean; hasContentBelow?: boolean };
+type ScrollState = {
+  isUnderStatusBar?: boolean;
+  isUnderHomeBar?: boolean;
+  hasContentAbove?: boolean;
+  hasContentBelow?: boolean;
+};
 
 /** The parts of a screen that do not scroll. Use it directly only for content that must not scroll. */
 export function ScreenFrame({
@@ -35,13 +40,14 @@ export function ScreenFrame({
   progress,
   footer,
   isUnderStatusBar,
+  isUnderHomeBar,
   hasContentAbove,
   hasContentBelow,
   children,
 }: ScreenFrameProps & ScrollState): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const bottomInset = isTab ? 0 : insets.bottom;
+  const bottomInset = isTab || isUnderHomeBar ? 0 : insets.bottom;
   const hasTopBar = !isTab && Boolean(onBack ?? onClose ?? action);
   return (
     <View style={[styles.screen, { paddingTop: isUnderStatusBar ? 0 : insets.top, paddingBottom: bottomInset }]}>
@@ -63,11 +69,7 @@ export function ScreenFrame({
           </View>
         )}
         <View style={styles.fill}>{children}</View>
-        {footer ? (
-          <Stack gap="sm" style={[styles.footer, hasContentBelow && styles.dividedFooter]}>
-            {footer}
-          </Stack>
-        ) : null}
+        {footer ? <Stack style={[styles.footer, hasContentBelow && styles.dividedFooter]}>{footer}</Stack> : null}
       </KeyboardAvoidingView>
       {isUnderStatusBar && hasContentAbove && <View style={[styles.statusBarBackdrop, { height: insets.top }]} />}
     </View>

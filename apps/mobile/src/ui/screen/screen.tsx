@@ -7,7 +7,10 @@ import {
   View,
   type FlatListProps,
   type RefreshControlProps,
+  type StyleProp,
+  type ViewStyle,
 } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Stack } from '../components/stack';
 import { useTheme } from '../theme/theme';
 import { SPACING } from '../theme/tokens';
@@ -31,6 +34,12 @@ function useRefreshControl(refresh?: Refresh): ReactElement<RefreshControlProps>
       />
     )
   );
+}
+
+/** Without a fixed footer or a tab bar, content scrolls under the home bar, and its end stays clear of it. */
+function useContentStyle({ isTab, footer }: ScreenFrameProps): StyleProp<ViewStyle> {
+  const { bottom } = useSafeAreaInsets();
+  return [styles.content, { paddingBottom: SPACING.md + (isTab || footer ? 0 : bottom) }];
 }
 
 export type ScreenProps = CommonProps & {
@@ -58,8 +67,16 @@ export function Screen({
   const refreshControl = useRefreshControl(refresh);
   const { scrollProps, ...edges } = useScrollEdges();
   // At large text sizes a fixed footer would leave no room for the content, so it scrolls with it.
+  const fixedFooter = !isLargeText && footer;
+  const contentStyle = useContentStyle({ isTab: frame.isTab, footer: fixedFooter });
   return (
-    <ScreenFrame {...frame} {...edges} isUnderStatusBar={Boolean(hero)} footer={!isLargeText && footer}>
+    <ScreenFrame
+      {...frame}
+      {...edges}
+      isUnderHomeBar={!fixedFooter}
+      isUnderStatusBar={Boolean(hero)}
+      footer={fixedFooter}
+    >
       <ScrollView
         ref={scrollRef}
         {...scrollProps}
@@ -69,7 +86,7 @@ export function Screen({
         contentContainerStyle={styles.grow}
       >
         {hero}
-        <Stack style={[styles.grow, styles.content]}>
+        <Stack style={[styles.grow, contentStyle]}>
           {header}
           <ScreenHeading
             title={title}
@@ -79,11 +96,7 @@ export function Screen({
             action={frame.isTab && frame.action}
           />
           {children}
-          {isLargeText && footer ? (
-            <Stack gap="sm" style={styles.scrollingFooter}>
-              {footer}
-            </Stack>
-          ) : null}
+          {isLargeText && footer ? <Stack style={styles.scrollingFooter}>{footer}</Stack> : null}
         </Stack>
       </ScrollView>
     </ScreenFrame>
@@ -110,13 +123,14 @@ export function ListScreen<Item>({
   ...frame
 }: ListScreenProps<Item>): ReactElement {
   const refreshControl = useRefreshControl(refresh);
+  const contentStyle = useContentStyle(frame);
   return (
-    <ScreenFrame {...frame} hasContentBelow>
+    <ScreenFrame {...frame} isUnderHomeBar={!frame.footer} hasContentBelow>
       <FlatList
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         refreshControl={refreshControl}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={contentStyle}
         ItemSeparatorComponent={ItemGap}
         ListHeaderComponent={
           <Stack style={styles.listHeader}>
@@ -138,7 +152,7 @@ export function ListScreen<Item>({
 
 const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
-  content: { paddingHorizontal: SPACING.xl, paddingTop: SPACING.md, paddingBottom: SPACING.md },
+  content: { paddingHorizontal: SPACING.xl, paddingTop: SPACING.md },
   scrollingFooter: { marginTop: 'auto', paddingTop: SPACING.md },
   listHeader: { marginBottom: SPACING.md },
   itemGap: { height: SPACING.md },
