@@ -1,3 +1,4 @@
 // The acceptance environment loads this file on plain Node, and passes its exports to the tests as `serverModule`.
 export * from '../../../apps/server/src/testing/enroll-participant';
 export * from '../../../apps/server/src/testing/test-server';
+export * from '../../../apps/server/src/testing/publish-content-files';

@@ -57,6 +57,8 @@ export async function startStudyServer() {
     buildEmail: serverModule.buildEmail,
     enrollParticipant: (options?: Parameters<typeof serverModule.enrollParticipant>[1]) =>
       serverModule.enrollParticipant(server, options),
+    /** Publishes `files`, by path relative to the content directory, as the study team does. */
+    publishContent: (files: Record<string, unknown>) => serverModule.publishContentFiles(server, files),
     /** Returns the rows of a SQL statement, with PostgreSQL's column names. */
     queryRows: async (statement: string, parameters: unknown[] = []) =>
       JSON.parse(JSON.stringify((await server.database.pool.query(statement, parameters)).rows)),
