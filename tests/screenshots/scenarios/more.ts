@@ -1,3 +1,4 @@
+import { DEMO_SIGN_IN } from '../../../apps/server/src/dev/demo-participant';
 import { insertConsent } from '../../../apps/server/src/testing/enroll-participant';
 import { publishContentFiles } from '../../../apps/server/src/testing/publish-content-files';
 import mainConsent from '../../../study-content/consents/main/1.json';
@@ -168,7 +169,7 @@ export const scenarios: Scenario[] = [
     async run(context) {
       await pressFromMore('Email and password', /^Change email/)(context);
       await context.type('New email address', 'a.much.longer.address@subdomain.example.org');
-      await context.page.getByLabel('Current password').fill(DEMO_PASSWORD);
+      await context.page.getByLabel('Current password').fill(DEMO_SIGN_IN.password);
       await context.press('Continue');
       await context.waitForText('Check your new inbox');
     },
