@@ -84,6 +84,14 @@ describe('a crisis query', () => {
   it.each(['want to die', 'sucide', 'hotline', `${'word '.repeat(30)}kill myself`])('is recognized in "%s"', (text) => {
     expect(interpret(text)).toMatchObject({ isCrisis: true, topicWeights: [{ topic: 'crisis' }] });
   });
+
+  it('does not search for its own words', () => {
+    expect(interpret('poison to kill myself').clauses).toEqual([]);
+  });
+
+  it('keeps its other topics, after support', () => {
+    expect(listTopics('so tired, want to die')).toEqual(['crisis', 'fatigue']);
+  });
 });
 
 describe('findTitleTopics', () => {

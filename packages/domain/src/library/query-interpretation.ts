@@ -12,6 +12,7 @@ const WEIGHT_PER_EXTRA_WORD = 0.25;
 /** People name the complaint before its setting: "dizzy when walking". */
 const WEIGHT_DECAY_PER_MATCH = 0.9;
 const MINIMUM_TOPIC_WEIGHT = 0.5;
+const WEIGHT_BESIDE_CRISIS = 0.25;
 /** For the condition's own topic, when the other words name none. It ranks below a title that has those words. */
 const CONDITION_TOPIC_WEIGHT = 0.4;
 
@@ -89,6 +90,20 @@ function weighIdeas(
   return { ideas, topicWeights: [{ topic: conditionPhrase.topic, weight: CONDITION_TOPIC_WEIGHT }] };
 }
 
+/** A crisis query does not search for its own words, which would find pages on poisons and on dying. */
+function limitToSupport(
+  crisisTerms: string[],
+  topicWeights: TopicWeight[],
+): Pick<LibraryQuery, 'clauses' | 'topicWeights'> {
+  const otherTopics = topicWeights
+    .filter(({ topic }) => topic !== CRISIS_TOPIC)
+    .map(({ topic, weight }) => ({ topic, weight: weight * WEIGHT_BESIDE_CRISIS }));
+  return {
+    clauses: crisisTerms.length > 0 ? [{ alternatives: crisisTerms.map(splitWords) }] : [],
+    topicWeights: [{ topic: CRISIS_TOPIC, weight: 1 }, ...otherTopics],
+  };
+}
+
 /** Turns any text into clauses and topics. The server and the offline search both run the result. */
 export function interpretQuery(
   text: string,
@@ -111,12 +126,13 @@ export function interpretQuery(
     return isLastWord && canBePrefix ? { alternatives, prefix: lastWord } : { alternatives };
   });
 
-  const hasCrisisTerm = ideas.some(({ phrases }) => phrases.some(({ topic, term }) => topic === CRISIS_TOPIC && term));
-  const isCrisis = hasCrisisTerm || isCrisisText(text) || isCrisisText(words.join(' '));
+  const crisisTerms = ideas.flatMap(({ phrases }) =>
+    phrases.flatMap(({ topic, term }) => (topic === CRISIS_TOPIC && term ? [term] : [])),
+  );
+  const isCrisis = crisisTerms.length > 0 || isCrisisText(text) || isCrisisText(words.join(' '));
   return {
     correctedText,
     isCrisis,
-    clauses,
-    topicWeights: isCrisis ? [{ topic: CRISIS_TOPIC, weight: 1 }] : topicWeights,
+    ...(isCrisis ? limitToSupport(crisisTerms, topicWeights) : { clauses, topicWeights }),
   };
 }

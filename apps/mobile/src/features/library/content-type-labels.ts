@@ -5,7 +5,7 @@ export const CONTENT_TYPE_LABELS: Record<LibraryContentType, { tag: string; filt
   trial: {
     tag: 'Clinical trial',
     filter: 'Clinical trials',
-    description: 'Studies that are planned, open or finished',
+    description: 'Planned, open and past studies',
   },
   research: { tag: 'Research', filter: 'Research', description: 'Articles written for scientists' },
 };

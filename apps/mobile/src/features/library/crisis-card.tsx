@@ -2,37 +2,30 @@ import { CRISIS_ENTRY } from '@daymark/domain';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Phone from 'lucide-react-native/icons/phone';
-import { useState, type ReactElement } from 'react';
-import { usePlatform } from '../../platform/ports/platform-context';
-import { Button, Card, InlineError, Stack, Text, useAnnouncement } from '../../ui';
+import type { ReactElement } from 'react';
+import { Button, Card, ContactButton, Stack, Text, useAnnouncement } from '../../ui';
 import { useOpenLibraryPage } from './use-open-library-page';
 
+const FAILURE_MESSAGE = 'This phone couldn’t open that. You can call or text 988 from any phone.';
+
 export function CrisisCard(): ReactElement {
-  const { links } = usePlatform();
   const openPage = useOpenLibraryPage();
-  const [error, setError] = useState<string>();
   useAnnouncement('Support is available now. Call or text 988.');
-  const contactLifeline = (url: string): Promise<void> =>
-    links.openExternal(url).catch(() => setError('This device can’t do that. Call or text 988 from any phone.'));
   return (
     <Card>
       <Stack gap="xs">
-        <Text variant="title3">Talk to someone now</Text>
-        <Text color="textSecondary">The 988 Suicide & Crisis Lifeline is free, private and open day and night.</Text>
+        <Text variant="title3">Call or text 988</Text>
+        <Text color="textSecondary">
+          You can talk to someone right now. The Suicide & Crisis Lifeline is free, confidential and open at any hour.
+        </Text>
       </Stack>
       <Stack gap="sm">
-        <Button icon={Phone} label="Call 988" onPress={() => contactLifeline('tel:988')} />
-        <Button variant="secondary" icon={MessageCircle} label="Text 988" onPress={() => contactLifeline('sms:988')} />
-        <InlineError message={error} />
-        <Button
-          variant="text"
-          icon={ExternalLink}
-          label="Open the 988 website"
-          onPress={() => openPage(CRISIS_ENTRY)}
-        />
+        <ContactButton variant="primary" icon={Phone} label="Call 988" url="tel:988" failureMessage={FAILURE_MESSAGE} />
+        <ContactButton icon={MessageCircle} label="Text 988" url="sms:988" failureMessage={FAILURE_MESSAGE} />
+        <Button variant="text" icon={ExternalLink} label="988 website" onPress={() => openPage(CRISIS_ENTRY)} />
       </Stack>
       <Text variant="caption" color="textSecondary">
-        In an emergency, call 911. The study team doesn’t see your searches.
+        In an emergency, call 911. Nobody monitors your searches.
       </Text>
     </Card>
   );

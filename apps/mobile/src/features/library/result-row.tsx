@@ -35,7 +35,7 @@ export const ResultRow = memo(function ResultRow({ entry, isFirst, isLast }: Res
         ) : null}
         <Row gap="sm" isWrapping style={styles.origin}>
           <Tag label={typeLabel} tone={contentType === 'guide' ? 'primary' : 'neutral'} />
-          <Text variant="caption" color="textSecondary" style={styles.source}>
+          <Text variant="caption" color="textSecondary">
             {source}
           </Text>
         </Row>
@@ -44,12 +44,11 @@ export const ResultRow = memo(function ResultRow({ entry, isFirst, isLast }: Res
   );
 });
 
-const useStyles = createStyleHook(({ colors, isLargeText }) => ({
+const useStyles = createStyleHook(({ colors }) => ({
   cardPart: { backgroundColor: colors.surface, borderColor: colors.divider, borderLeftWidth: 1, borderRightWidth: 1 },
   cardTop: { borderTopWidth: 1, borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
   cardBottom: { borderBottomWidth: 1, borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card },
   divider: { height: 1, marginLeft: SPACING.xl, backgroundColor: colors.divider },
   content: { gap: SPACING.xs, paddingHorizontal: SPACING.xl, paddingVertical: SPACING.lg },
   origin: { marginTop: SPACING.xs },
-  source: isLargeText ? {} : { flex: 1 },
 }));

@@ -1,8 +1,8 @@
 import { computeSum, LIBRARY_CONTENT_TYPES, type LibraryContentType } from '@daymark/domain';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import { useState, type ReactElement } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
-import { Button, formatCount, RadioGroup, Row, Sheet, SPACING, Text, useAnnouncement } from '../../ui';
+import { Keyboard } from 'react-native';
+import { Button, createStyleHook, formatCount, RadioGroup, Row, Sheet, SPACING, Text, useAnnouncement } from '../../ui';
 import { CONTENT_TYPE_LABELS } from './content-type-labels';
 import type { SearchResults } from './offline-search';
 
@@ -16,6 +16,7 @@ type ResultsSummaryProps = {
 
 /** The number of results, and the filter by content type. */
 export function ResultsSummary({ counts, contentType, onChangeContentType }: ResultsSummaryProps): ReactElement {
+  const styles = useStyles();
   const [isFilterOpen, setIsFilterOpen] = useState(false);
   const totalCount = computeSum(Object.values(counts));
   const isMixed = !contentType && counts.guide > 0 && counts.guide < totalCount;
@@ -64,4 +65,4 @@ export function ResultsSummary({ counts, contentType, onChangeContentType }: Res
 }
 
 // The button's own height keeps the text clear of its neighbors.
-const styles = StyleSheet.create({ row: { marginVertical: -SPACING.sm } });
+const useStyles = createStyleHook(({ isLargeText }) => ({ row: { marginVertical: isLargeText ? 0 : -SPACING.xs } }));

@@ -1,7 +1,10 @@
 import type { LibraryTopic } from '@daymark/domain';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Chip, SPACING } from '../../ui';
+
+/** A longer label wraps, so that the selected chip fits on the screen beside "All". */
+const MAXIMUM_CHIP_WIDTH_FRACTION = 0.72;
 
 type TopicChipsProps = {
   topics: LibraryTopic[];
@@ -11,6 +14,7 @@ type TopicChipsProps = {
 
 /** The selected topic moves to the front, and the row starts over, so that the selection is always in view. */
 export function TopicChips({ topics, selectedId, onSelect }: TopicChipsProps): ReactElement {
+  const maxWidth = useWindowDimensions().width * MAXIMUM_CHIP_WIDTH_FRACTION;
   const orderedTopics = [
     ...topics.filter(({ id }) => id === selectedId),
     ...topics.filter(({ id }) => id !== selectedId),
@@ -34,7 +38,9 @@ export function TopicChips({ topics, selectedId, onSelect }: TopicChipsProps): R
         onPress={() => onSelect(undefined)}
       />
       {orderedTopics.map(({ id, label }) => (
-        <Chip key={id} role="radio" label={label} isSelected={id === selectedId} onPress={() => onSelect(id)} />
+        <View key={id} style={{ maxWidth }}>
+          <Chip role="radio" label={label} isSelected={id === selectedId} onPress={() => onSelect(id)} />
+        </View>
       ))}
     </ScrollView>
   );
@@ -42,5 +48,5 @@ export function TopicChips({ topics, selectedId, onSelect }: TopicChipsProps): R
 
 const styles = StyleSheet.create({
   row: { marginHorizontal: -SPACING.xl },
-  chips: { gap: SPACING.sm, paddingHorizontal: SPACING.xl },
+  chips: { alignItems: 'center', gap: SPACING.sm, paddingHorizontal: SPACING.xl },
 });
