@@ -36,6 +36,7 @@ export function startExpo({ workspace, target, port, network, apiUrl }: ExpoOpti
       BROWSER: 'none',
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
+      EXPO_NO_TYPESCRIPT_SETUP: '1',
       EXPO_UNSTABLE_HEADLESS: '1',
       ...process.env,
       EXPO_PUBLIC_API_URL: apiUrl,
