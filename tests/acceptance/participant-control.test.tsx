@@ -5,7 +5,16 @@ import { saveRecord } from '../../apps/mobile/src/data';
 import { submitShortSurvey } from '../../apps/mobile/src/testing/survey-steps';
 import heatConsent from '../../study-content/consents/heat/1.json';
 import mainConsent from '../../study-content/consents/main/1.json';
-import { completeConsent, findHeading, joinStudy, readCode, startJourney, waitForHome } from './support/joining-steps';
+import {
+  completeConsent,
+  completePermissions,
+  findHeading,
+  openConsent,
+  readCode,
+  signUpWithCode,
+  startJourney,
+  waitForHome,
+} from './support/joining-steps';
 import { startStudyServer, type StudyServer } from './support/study-server';
 
 const NEW_PASSWORD = 'four ordinary words together';
@@ -142,7 +151,10 @@ describe('withdrawal', () => {
     server.clock.set('2027-01-11T16:00:00.000Z');
     const journey = await startJourney(server, { email: app.participant.email, now: '2027-01-11T16:00:00.000Z' });
 
-    await joinStudy(journey);
+    await openConsent(journey);
+    await completeConsent(journey.app);
+    await signUpWithCode(journey);
+    await completePermissions(journey);
     await submitShortSurvey(journey.app);
 
     await waitFor(async () => expect(await listSurveys(app)).toHaveLength(1));

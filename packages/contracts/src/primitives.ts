@@ -1,4 +1,3 @@
-import { isLocalDate } from '@daymark/domain';
 import { z } from 'zod';
 
 export const MAIN_STUDY_ID = 'main';
@@ -22,12 +21,11 @@ export const idSchema = z.string().regex(/^[\w-]{1,64}$/, 'must be 1 to 64 lette
 
 export const versionSchema = z.string().regex(/^[\w.-]{1,32}$/, 'must be 1 to 32 letters, digits, ".", "_" or "-"');
 
-export const localDateSchema = z
-  .string()
-  .refine(
-    (text) => isLocalDate(text) && text >= '1900' && text < '2200',
-    'must be a YYYY-MM-DD date from 1900 to 2199',
-  );
+const LOCAL_DATE_MESSAGE = 'must be a YYYY-MM-DD date from 1900 to 2199';
+
+export const localDateSchema = z.iso
+  .date(LOCAL_DATE_MESSAGE)
+  .refine((text) => text >= '1900' && text < '2200', LOCAL_DATE_MESSAGE);
 
 export const localTimeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'must match HH:mm');
 

@@ -2,3 +2,4 @@
 export * from '../../../apps/server/src/testing/enroll-participant';
 export * from '../../../apps/server/src/testing/test-server';
 export * from '../../../apps/server/src/testing/publish-content-files';
+export * from '../../../apps/server/src/testing/pdf-text';

@@ -1,2 +1,1 @@
 export { MoreScreen } from './more-screen';
-export { PrivacyPolicyScreen } from '../study-information';
