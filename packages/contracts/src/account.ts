@@ -2,7 +2,6 @@ import { z } from 'zod';
 import { codeSchema, currentPasswordSchema, emailSchema, newPasswordSchema } from './auth';
 import { consentRecordSchema } from './consent';
 import { idSchema, localDateSchema, timestampSchema } from './primitives';
-import { recordEnvelopeSchema } from './records';
 
 /** Response of `GET /account`. Profile fields travel as `profileField` records. */
 export const accountSchema = z.object({
@@ -49,11 +48,3 @@ export const emailChangeResponseSchema = z.object({ email: z.string() });
 
 /** Body of `POST /account/deletion`. */
 export const accountDeletionRequestSchema = z.object({ reauthentication: reauthenticationSchema });
-
-/** Response of `GET /account/export`. `records` are those of `GET /sync`, in order of arrival. */
-export const accountExportSchema = z.object({
-  exportedAt: timestampSchema,
-  account: accountSchema.omit({ reconsentStudyIds: true, contentRevision: true }),
-  records: z.array(recordEnvelopeSchema),
-});
-export type AccountExport = z.infer<typeof accountExportSchema>;

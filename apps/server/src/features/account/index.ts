@@ -1,6 +1,5 @@
 import {
   accountDeletionRequestSchema,
-  accountExportSchema,
   accountSchema,
   challengeAnswerSchema,
   challengeResponseSchema,
@@ -15,7 +14,7 @@ import type { Feature } from '../feature';
 import { changePassword, confirmEmailChange, requestEmailChange } from './change-credentials';
 import { deleteAccount } from './delete-account';
 import { deleteFilesJob } from './erase-participant';
-import { exportAccount, readAccount } from './read-account';
+import { readAccount } from './read-account';
 import { reauthenticate, requestReauthenticationCode } from './reauthenticate';
 import { withdrawalRoutes } from './withdrawal-routes';
 
@@ -27,14 +26,6 @@ const routes = [
     access: 'account',
     response: accountSchema,
     handle: ({ session }, { database }) => readAccount(database, session.accountId),
-  }),
-  defineRoute({
-    method: 'get',
-    path: '/account/export',
-    summary: 'Export the account and its records',
-    access: 'account',
-    response: accountExportSchema,
-    handle: ({ session }, services) => exportAccount(services, session),
   }),
   defineRoute({
     method: 'post',

@@ -4,25 +4,15 @@ import type { Services } from '../../services';
 import { createChallenge, findChallenge, redeemChallenge } from '../auth/challenges';
 import { verifyPassword } from '../auth/passwords';
 import type { AccountSession } from '../auth/sessions';
+import { readCredentials } from './read-account';
 
 export type AccountRequest<Body = unknown> = { session: AccountSession; body: Body; getClientAddress(): string };
-
-function readCredentials(
-  { database }: Services,
-  accountId: string,
-): Promise<{ email: string; passwordHash: string | null }> {
-  return database
-    .selectFrom('accounts')
-    .select(['email', 'passwordHash'])
-    .where('id', '=', accountId)
-    .executeTakeFirstOrThrow(() => new ApiError('participantWithdrawn'));
-}
 
 export async function requestReauthenticationCode(
   { session: { accountId }, getClientAddress }: AccountRequest,
   services: Services,
 ): Promise<{ challengeId: string }> {
-  const { email } = await readCredentials(services, accountId);
+  const { email } = await readCredentials(services.database, accountId);
   return createChallenge(services, { purpose: 'reauthenticate', email, accountId, clientAddress: getClientAddress() });
 }
 
@@ -40,7 +30,7 @@ export async function reauthenticate(
     const challenge = await findChallenge(services, reauthentication.challengeId, scope);
     return redeemChallenge(services, challenge, reauthentication.code);
   }
-  const credentials = await readCredentials(services, accountId);
+  const credentials = await readCredentials(services.database, accountId);
   if (!(await verifyPassword(services, { ...credentials, ...reauthentication, clientAddress: getClientAddress() }))) {
     throw new ApiError('invalidCredentials', "That password isn't right. Try again, or use a code instead.");
   }

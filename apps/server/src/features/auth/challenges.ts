@@ -12,7 +12,7 @@ import type { Services } from '../../services';
 import { hashPassword } from './passwords';
 import { consumeRateLimit } from './rate-limits';
 
-export const CODE_LIFETIME_MS = 10 * MS_PER_MINUTE;
+const CODE_LIFETIME_MS = 10 * MS_PER_MINUTE;
 const MAXIMUM_ATTEMPT_COUNT = 5;
 
 export type Challenge = Selectable<Tables['challenges']>;

@@ -5,10 +5,10 @@ import { SESSION_IDLE_TIMEOUT_MS } from '../auth/sessions';
 import type { Feature } from '../feature';
 
 /** A participant's expired session is kept this long, so that a phone that was offline can still send its withdrawal. */
-export const WITHDRAWAL_GRACE_PERIOD_MS = 365 * MS_PER_DAY;
+const WITHDRAWAL_GRACE_PERIOD_MS = 365 * MS_PER_DAY;
 
 /** How long code mail, and undelivered mail to an address without an account, stays listed. */
-export const TRANSIENT_MAIL_RETENTION_MS = 7 * MS_PER_DAY;
+const TRANSIENT_MAIL_RETENTION_MS = 7 * MS_PER_DAY;
 
 export async function removeExpiredRows({ database, clock }: Services): Promise<void> {
   const getCutoff = (ageMs: number): Date => new Date(clock.now().getTime() - ageMs);

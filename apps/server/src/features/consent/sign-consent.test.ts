@@ -9,6 +9,10 @@ beforeAll(async () => {
   server = await startTestServer();
 });
 afterAll(() => server.stop());
+// Otherwise a test that runs jobs would also render the PDFs of every earlier test.
+afterEach(() =>
+  server.database.pool.query('select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))'),
+);
 
 const SCRIBBLE = Array.from({ length: 2000 }, (_, index) => [(index % 2) * 300, index % 100]);
 
