@@ -4,6 +4,7 @@ import { MS_PER_DAY, MS_PER_HOUR } from '@daymark/domain';
 import type { Queryable } from '../../database/database';
 import { ApiError } from '../../http/api-error';
 import type { Services } from '../../services';
+import { findSession } from './session-lookup';
 
 export const SESSION_IDLE_TIMEOUT_MS = 90 * MS_PER_DAY;
 
@@ -12,18 +13,6 @@ const LAST_USED_RESOLUTION_MS = MS_PER_HOUR;
 
 export type AccountSession = { tokenHash: Buffer; accountId: string; participantId: string | null };
 export type ParticipantSession = AccountSession & { participantId: string };
-
-type SessionRow = { accountId: string | null; participantId: string | null; isWithdrawn: boolean; lastUsedAt: Date };
-
-// Every authenticated request runs this query, so it is a prepared statement.
-const FIND_SESSION_QUERY = {
-  name: 'find-session',
-  text: `
-    select sessions.account_id as "accountId", participants.id as "participantId",
-      is_withdrawn as "isWithdrawn", last_used_at as "lastUsedAt"
-    from sessions left join participants using (account_id)
-    where token_hash = $1`,
-};
 
 function hashSessionToken(sessionToken: string): Buffer {
   return createHash('sha256').update(sessionToken).digest();
@@ -44,7 +33,7 @@ export async function authenticateSession(
   { allowsExpired }: { allowsExpired: boolean },
 ): Promise<AccountSession> {
   const tokenHash = hashSessionToken(sessionToken);
-  const [row] = (await database.pool.query<SessionRow>({ ...FIND_SESSION_QUERY, values: [tokenHash] })).rows;
+  const row = await findSession(database, tokenHash);
   if (row?.isWithdrawn) throw new ApiError('participantWithdrawn');
   if (!row?.accountId) throw new ApiError('sessionInvalid');
 
