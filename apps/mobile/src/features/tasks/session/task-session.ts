@@ -168,6 +168,7 @@ export function createTaskSession(store: AccountStore, platform: Platform, taskT
     startAttempt(walkingAid) {
       if (step.name !== 'instructions') return;
       attempt = { ...createAttempt(store, platform.device, taskType), practiceCount, walkingAid: walkingAid ?? null };
+      practiceCount = 0;
       if (isTwoHandedTask(taskType)) continueAttempt();
       else startRun({ isPractice: false, handTurn: null });
     },
