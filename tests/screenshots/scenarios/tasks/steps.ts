@@ -52,7 +52,7 @@ export async function completeTappingHand(context: ScenarioContext, tapCount: nu
 /** Returns a function that drags a peg to a point on the board. Call it before any peg has moved. */
 export async function createPegDragger(context: ScenarioContext) {
   const { mouse } = context.page;
-  const board = (await context.page.getByLabel('Peg 1', { exact: true }).locator('..').boundingBox())!;
+  const board = (await context.page.getByLabel('Peg 1', { exact: true }).locator('../..').boundingBox())!;
   return async (pegIndex: number, end = PEG_HOLE_CENTERS[pegIndex]!) => {
     const start = await getCenter(context, `Peg ${pegIndex + 1}`);
     await mouse.move(start.x, start.y);

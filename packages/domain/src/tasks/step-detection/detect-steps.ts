@@ -16,9 +16,10 @@ const GAIT_CUTOFF_HZ = 4;
 const TYPICAL_STRIDE_TIME_SEC = 1.1;
 const TYPICAL_PEAK_THRESHOLD_G = 0.025;
 const RMS_WINDOW_SEC = 3;
-const STEP_RMS_THRESHOLD_RATIO = 0.3;
+const STEP_RMS_THRESHOLD_RATIO = 0.4;
 const TREMOR_RMS_THRESHOLD_RATIO = 0.15;
 const RHYTHMIC_CORRELATION = 0.15;
+const EDGE_PEAK_RATIO = 0.25;
 const MINIMUM_GAP_STEPS = 0.65;
 const MAXIMUM_GAP_STEPS = 2.5;
 const MINIMUM_BOUT_STEP_COUNT = 4;
@@ -57,8 +58,10 @@ function splitIntoBouts(peakIndexes: number[], maximumGap: number): number[][] {
   return bouts;
 }
 
-function isTremor(peakIndexes: number[]): boolean {
-  return RESAMPLE_RATE_HZ / computeMedian(computeIntervals(peakIndexes)) > MAXIMUM_STEP_FREQUENCY_HZ;
+/** Counts the maxima below the threshold too, because noise can lift a few cycles of a tremor above it. */
+function isTremor(bout: number[], signal: Float64Array): boolean {
+  const maximumIndexes = findLocalMaxima(signal.subarray(bout[0], bout.at(-1)));
+  return RESAMPLE_RATE_HZ / computeMedian(computeIntervals(maximumIndexes)) > MAXIMUM_STEP_FREQUENCY_HZ;
 }
 
 /** Of two peaks that are less than `minimumGap` apart, keeps the higher. */
@@ -70,6 +73,12 @@ function mergeClosePeaks(peakIndexes: number[], signal: Float64Array, minimumGap
     else if (signal[index]! > signal[previousIndex]!) keptIndexes[keptIndexes.length - 1] = index;
   }
   return keptIndexes;
+}
+
+/** The filter rings for one cycle when walking starts or stops abruptly, which adds a small peak outside the bout. */
+function removeEdgeRinging(bout: number[], signal: Float64Array): number[] {
+  const minimumHeight = EDGE_PEAK_RATIO * computeMedian(bout.map((index) => signal[index]!));
+  return bout.filter((index) => (index !== bout[0] && index !== bout.at(-1)) || signal[index]! >= minimumHeight);
 }
 
 /** Finds the steps in `samples`, which are in time order, at any phone orientation. docs/tasks.md gives the method. */
@@ -88,8 +97,9 @@ export function detectSteps(samples: readonly AccelerometerSample[]): { stepTime
   const stepLength = RESAMPLE_RATE_HZ / stepFrequencyHz;
   const peakIndexes = findStepPeaks(signal, computeMagnitude(unfilteredAxes), getMinimumPeakG(stride));
   const stepIndexes = splitIntoBouts(peakIndexes, MAXIMUM_GAP_STEPS * stepLength)
-    .filter((bout) => !isTremor(bout))
+    .filter((bout) => !isTremor(bout, signal))
     .map((bout) => mergeClosePeaks(bout, signal, MINIMUM_GAP_STEPS * stepLength))
+    .map((bout) => removeEdgeRinging(bout, signal))
     .filter((bout) => bout.length >= MINIMUM_BOUT_STEP_COUNT)
     .flat();
   return { stepTimesMs: stepIndexes.map((index) => firstSample.timeMs + (index * 1000) / RESAMPLE_RATE_HZ) };
