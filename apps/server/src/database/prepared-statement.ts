@@ -1,9 +1,12 @@
-import { CompiledQuery, type Kysely, type PostgresPool, type PostgresPoolClient } from 'kysely';
+import { CompiledQuery, type PostgresPool, type PostgresPoolClient, type QueryResult } from 'kysely';
 import type pg from 'pg';
 
 const statementNamesByText = new Map<string, string>();
 
-export type PreparedStatement<Row> = <Tables>(database: Kysely<Tables>, parameters: unknown[]) => Promise<Row[]>;
+/** The database or a transaction. */
+type QueryRunner = { executeQuery<Row>(query: CompiledQuery): Promise<QueryResult<Row>> };
+
+export type PreparedStatement<Row> = (database: QueryRunner, parameters: unknown[]) => Promise<Row[]>;
 
 /** Declares SQL that each connection parses and plans once. Call it at module level, with a unique `name`. */
 export function definePreparedStatement<Row>(name: string, text: string): PreparedStatement<Row> {

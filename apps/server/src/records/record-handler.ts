@@ -1,4 +1,4 @@
-import type { ErrorCode, RecordPayload, RecordType, SharingPreference, SyncRecord } from '@daymark/contracts';
+import type { RecordPayload, RecordType, SharingPreference, SyncRecord } from '@daymark/contracts';
 import type { SurveyDefinition } from '@daymark/domain';
 import type { Selectable } from 'kysely';
 import type { Queryable } from '../database/database';
@@ -7,11 +7,7 @@ import { ApiError } from '../http/api-error';
 import type { RecordColumns } from './record-table';
 
 /** Thrown by a handler to reject one record. The rest of its batch is stored. */
-export class RecordRejection extends ApiError {
-  constructor(code: Extract<ErrorCode, 'invalidRecord' | 'outsideConsent' | 'sharingDisabled'>, message?: string) {
-    super(code, message);
-  }
-}
+export class RecordRejection extends ApiError {}
 
 /** Returns the rejection of an invalid record. The participant sees its message under Uploads. */
 export function createInvalidRecordRejection(fieldProblem: string): RecordRejection {

@@ -53,6 +53,6 @@ export function replaceJsonValue(value: unknown, [key, ...rest]: JsonPath, repla
 
 /** Inputs are the same on every run. `PROPERTY_SEED` chooses others, and `PROPERTY_RUN_FACTOR` multiplies their count. */
 export function getPropertyParameters(runCount: number): { seed: number; numRuns: number } {
-  const { PROPERTY_SEED = '1', PROPERTY_RUN_FACTOR = '1' } = process.env;
-  return { seed: Number(PROPERTY_SEED), numRuns: runCount * Number(PROPERTY_RUN_FACTOR) };
+  const runFactor = Number(process.env.PROPERTY_RUN_FACTOR ?? 1);
+  return { seed: Number(process.env.PROPERTY_SEED ?? 1), numRuns: runCount * runFactor };
 }
