@@ -1,10 +1,10 @@
-import { CompiledQuery, type PostgresPool, type PostgresPoolClient, type QueryResult } from 'kysely';
+import { CompiledQuery, type Kysely, type PostgresPool, type PostgresPoolClient } from 'kysely';
 import type pg from 'pg';
 
 const statementNamesByText = new Map<string, string>();
 
 /** The database or a transaction. */
-type QueryRunner = { executeQuery<Row>(query: CompiledQuery): Promise<QueryResult<Row>> };
+type QueryRunner = Pick<Kysely<unknown>, 'executeQuery'>;
 
 export type PreparedStatement<Row> = (database: QueryRunner, parameters: unknown[]) => Promise<Row[]>;
 
