@@ -1,4 +1,4 @@
-import { indexEntry, listTopicEntries, searchEntries } from './entry-search';
+import { indexEntry, listTopicEntries, RELATED_GUIDE_COUNT, searchEntries } from './entry-search';
 import type { LibraryEntry } from './library-entry';
 import { interpretQuery } from './query-interpretation';
 import { buildSearchLanguage } from './testing/search-language';
@@ -34,6 +34,12 @@ describe('searchEntries', () => {
       buildEntry('Low mood', { topics: ['depression'] }),
     ];
     expect(findTitles('tired sad', entries)).toEqual(['Pacing', 'Low mood', 'Naps']);
+  });
+
+  it('does not bury a page with every word of a specific query under general guides', () => {
+    const guides = Array.from({ length: 30 }, () => buildEntry('Pacing', { topics: ['fatigue'] }));
+    const article = buildEntry('Fatigue in pilots', { contentType: 'research' });
+    expect(findTitles('fatigue pilots', [...guides, article]).indexOf(article.title)).toBe(RELATED_GUIDE_COUNT);
   });
 
   it('accepts some of the words when no entry has them all', () => {

@@ -16,6 +16,9 @@ export const RANKING_POINTS = {
   topicLeader: 3,
 } as const;
 
+/** If entries have every word of a specific query, only this many guides on its topics are shown with them. */
+export const RELATED_GUIDE_COUNT = 5;
+
 type IndexedText = { words: string[]; stems: Set<string> };
 export type IndexedEntry = { entry: LibraryEntry; title: IndexedText; summary: IndexedText };
 
@@ -61,19 +64,23 @@ export function searchEntries(entries: IndexedEntry[], query: LibraryQuery): Lib
       ...hits.map(({ isInTitle, isInSummary }) => (isInSummary && !isInTitle ? RANKING_POINTS.clauseInSummary : 0)),
       hits.length > 1 && hits.every(({ isInTitle }) => isInTitle) ? RANKING_POINTS.wholeQueryInTitle : 0,
     ]);
-    const isTopicGuide = entry.contentType === 'guide' && topicWeights.length > 0;
-    const isFullMatch = isTopicGuide || (hitCount > 0 && hitCount === hits.length);
-    return { entry, score, hitCount, isFullMatch, guideTopic: isTopicGuide ? topicWeights[0]?.topic : undefined };
+    const guideTopic = entry.contentType === 'guide' ? topicWeights[0]?.topic : undefined;
+    return { entry, score, hitCount, guideTopic, hasEveryClause: hitCount > 0 && hitCount === hits.length };
   });
   for (const { topic } of query.topicWeights.length > 1 ? query.topicWeights : []) {
     const guides = candidates.filter(({ guideTopic }) => guideTopic === topic);
     const [leader] = guides.sort((first, second) => second.score - first.score);
     if (leader) leader.score += RANKING_POINTS.topicLeader;
   }
-  const fullMatches = candidates.filter(({ isFullMatch }) => isFullMatch);
-  return (fullMatches.length > 0 ? fullMatches : candidates.filter(({ hitCount }) => hitCount > 0))
-    .sort((first, second) => getTypeIndex(first.entry) - getTypeIndex(second.entry) || second.score - first.score)
-    .map(({ entry }) => entry);
+  candidates.sort(
+    (first, second) => getTypeIndex(first.entry) - getTypeIndex(second.entry) || second.score - first.score,
+  );
+
+  const isLimited = query.isSpecific && candidates.some(({ hasEveryClause }) => hasEveryClause);
+  const topicGuides = candidates.filter(({ guideTopic }) => guideTopic);
+  const relatedGuides = new Set(isLimited ? topicGuides.slice(0, RELATED_GUIDE_COUNT) : topicGuides);
+  const matches = candidates.filter((candidate) => candidate.hasEveryClause || relatedGuides.has(candidate));
+  return (matches.length > 0 ? matches : candidates.filter(({ hitCount }) => hitCount > 0)).map(({ entry }) => entry);
 }
 
 /** Returns the entries on `topic`: guides first, and within a type those whose main topic it is. */

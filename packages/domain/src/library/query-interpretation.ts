@@ -29,6 +29,8 @@ export type LibraryQuery = {
   correctedText: string | null;
   isCrisis: boolean;
   clauses: QueryClause[];
+  /** Whether the query has a word that is not in the vocabulary, as the title of a particular page would. */
+  isSpecific: boolean;
   /** The best topic first. */
   topicWeights: TopicWeight[];
 };
@@ -133,6 +135,7 @@ export function interpretQuery(
   return {
     correctedText,
     isCrisis,
+    isSpecific: !isCrisis && ideas.some(({ phrases }) => phrases.length === 0),
     ...(isCrisis ? limitToSupport(crisisTerms, topicWeights) : { clauses, topicWeights }),
   };
 }

@@ -21,18 +21,13 @@ function buildTextMatch(
   return sql`search_vector @@ (${sql.join(queries, sql.raw(` ${operator} `))})`;
 }
 
-/** An entry that satisfies every clause, or a guide on one of the query's topics. */
-export function buildFullMatch({ clauses, topicWeights }: LibraryQuery): RawBuilder<boolean> {
-  const topics = topicWeights.map(({ topic }) => topic);
-  const conditions = [
-    ...(clauses.length > 0 ? [buildTextMatch(clauses, 'any')] : []),
-    ...(topics.length > 0 ? [sql`(content_type = 'guide' and topics && ${topics}::text[])`] : []),
-  ];
-  return conditions.length > 0 ? sql`(${sql.join(conditions, sql` or `)})` : sql`false`;
+export function buildClauseMatch({ clauses }: LibraryQuery, required: 'every' | 'some'): RawBuilder<boolean> {
+  return clauses.length > 0 ? buildTextMatch(clauses, 'any', required === 'every' ? '&&' : '||') : sql`false`;
 }
 
-export function buildPartialMatch({ clauses }: LibraryQuery): RawBuilder<boolean> {
-  return buildTextMatch(clauses, 'any', '||');
+export function buildTopicGuideMatch({ topicWeights }: LibraryQuery): RawBuilder<boolean> {
+  const topics = topicWeights.map(({ topic }) => topic);
+  return topics.length > 0 ? sql`(content_type = 'guide' and topics && ${topics}::text[])` : sql`false`;
 }
 
 function awardPoints(condition: RawBuilder<unknown>, points: number): RawBuilder<number> {

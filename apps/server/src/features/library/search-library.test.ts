@@ -1,7 +1,7 @@
 import { cp } from 'node:fs/promises';
 import { join } from 'node:path';
 import { LIBRARY_PAGE_SIZE } from '@daymark/contracts';
-import { getLibraryTopic } from '@daymark/domain';
+import { getLibraryTopic, RELATED_GUIDE_COUNT } from '@daymark/domain';
 import fc from 'fast-check';
 import starterEntries from '../../../../../study-content/library/starter-entries.json';
 import vocabulary from '../../../../../study-content/library/vocabulary.json';
@@ -79,6 +79,12 @@ describe('GET /library', () => {
       { title: 'Nystagmus in wild marmots', url: buildUrl(), topics: ['vision'] },
     ]);
     expect((await findTitles({ query: 'nystagmus marmots' }))[0]).toBe('Nystagmus in wild marmots');
+  });
+
+  it('shows an article on the first page when its title is searched for', async () => {
+    const title = 'Pain and walking in lighthouse keepers';
+    await server.importEntries([{ title, url: buildUrl(), contentType: 'research' }]);
+    expect((await findTitles({ query: title })).indexOf(title)).toBe(RELATED_GUIDE_COUNT);
   });
 
   it('accepts some of the words when no entry has them all', async () => {

@@ -3,6 +3,7 @@ import {
   CRISIS_ENTRY,
   interpretQuery,
   LIBRARY_CONTENT_TYPES,
+  RELATED_GUIDE_COUNT,
   type LibraryContentType,
   type LibraryEntry,
   type LibraryQuery,
@@ -10,12 +11,13 @@ import {
 import { sql, type RawBuilder } from 'kysely';
 import type { Queryable } from '../../database/database';
 import { getSearchLanguage } from './library-state';
-import { buildFullMatch, buildOrder, buildPartialMatch } from './search-expressions';
+import { buildClauseMatch, buildOrder, buildTopicGuideMatch } from './search-expressions';
 
 type Matches = { condition: RawBuilder<boolean>; counts: LibrarySearchResponse['counts'] };
 
-async function countMatches(database: Queryable, conditions: RawBuilder<boolean>[]): Promise<Matches> {
-  const condition = sql<boolean>`${sql.join([sql`not is_hidden`, ...conditions], sql` and `)}`;
+const hasMatch = ({ counts }: Matches): boolean => Object.values(counts).some((count) => count > 0);
+
+async function countMatches(database: Queryable, condition: RawBuilder<boolean>): Promise<Matches> {
   const countType = (type: LibraryContentType): RawBuilder<number> =>
     sql`count(*) filter (where content_type = ${sql.lit(type)})`;
   const counts = await database
@@ -26,16 +28,29 @@ async function countMatches(database: Queryable, conditions: RawBuilder<boolean>
   return { condition, counts };
 }
 
+/** Follows the rules of `searchEntries`, which the phone runs offline. */
 async function findMatches(database: Queryable, request: LibrarySearchRequest, query: LibraryQuery): Promise<Matches> {
-  const filters = [
-    ...(request.topic ? [sql<boolean>`topics @> ${[request.topic]}::text[]`] : []),
-    ...(query.isCrisis ? [sql<boolean>`url <> ${CRISIS_ENTRY.url}`] : []),
-  ];
-  if (request.query.trim() === '') return countMatches(database, filters);
-  const fullMatches = await countMatches(database, [...filters, buildFullMatch(query)]);
-  const hasFullMatch = Object.values(fullMatches.counts).some((count) => count > 0);
-  if (hasFullMatch || query.clauses.length < 2) return fullMatches;
-  return countMatches(database, [...filters, buildPartialMatch(query)]);
+  const filter = sql.join(
+    [
+      sql`not is_hidden`,
+      ...(request.topic ? [sql`topics @> ${[request.topic]}::text[]`] : []),
+      ...(query.isCrisis ? [sql`url <> ${CRISIS_ENTRY.url}`] : []),
+    ],
+    sql` and `,
+  );
+  const countWhere = (match: RawBuilder<unknown>): Promise<Matches> =>
+    countMatches(database, sql`${filter} and (${match})`);
+  if (request.query.trim() === '') return countWhere(sql`true`);
+
+  const everyClause = buildClauseMatch(query, 'every');
+  const topicGuide = buildTopicGuideMatch(query);
+  if (query.isSpecific && query.topicWeights.length > 0 && hasMatch(await countWhere(everyClause))) {
+    const relatedGuideIds = sql`select id from library_entries where ${filter} and ${topicGuide}
+      order by ${buildOrder(query, 'guide', request.topic)} limit ${RELATED_GUIDE_COUNT}`;
+    return countWhere(sql`${everyClause} or id = any(array(${relatedGuideIds}))`);
+  }
+  const matches = await countWhere(sql`${everyClause} or ${topicGuide}`);
+  return hasMatch(matches) || query.clauses.length < 2 ? matches : countWhere(buildClauseMatch(query, 'some'));
 }
 
 /** Ranks only the content types that the page reaches, so a first page of guides never sorts the research. */
