@@ -32,7 +32,7 @@ export async function startLibraryServer() {
 
   async function get(path: string) {
     const { status, body } = await server.request('GET', path, { sessionToken });
-    expect(status).toBe(200);
+    if (status !== 200) throw new Error(`GET ${path} returned status ${status}; expected 200`);
     return body;
   }
 
