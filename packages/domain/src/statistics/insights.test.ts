@@ -2,10 +2,9 @@ import { addDays } from '../local-date';
 import { computeCorrelation } from './correlation';
 import { findInsights, type MetricSeries } from './insights';
 import { buildSeries } from './testing/build-series';
-import { measureRate, type Scenario, simulateParticipant } from './testing/simulation';
+import { LAST_SIMULATED_DATE, measureRate, type Scenario, simulateParticipant } from './testing/simulation';
 
 const SAMPLE = { firstSeed: 1, participantCount: 100 };
-const PLANTED_PAIR = { symptomKey: 'symptom0', metricKey: 'metric0' };
 
 function buildPair(symptomValues: number[], metricValues: number[]): MetricSeries[] {
   return [
@@ -43,7 +42,7 @@ describe('findInsights', () => {
 
     const [{ r, sharedDayCount, ...pair }] = findInsights(metrics) as [ReturnType<typeof findInsights>[number]];
 
-    expect(pair).toEqual(PLANTED_PAIR);
+    expect(pair).toEqual({ symptomKey: 'symptom0', metricKey: 'metric0' });
     expect(computeCorrelation(getValues('symptom0'), getValues('metric0'))).toMatchObject({ r, sharedDayCount });
   });
 
@@ -52,7 +51,7 @@ describe('findInsights', () => {
     const recentMetric: MetricSeries = {
       key: 'steps',
       kind: 'health',
-      values: buildSeries([1], addDays('2027-01-11', 90)),
+      values: buildSeries([1], addDays(LAST_SIMULATED_DATE, 90)),
     };
 
     expect(findInsights([...metrics, recentMetric])).toEqual([]);

@@ -84,6 +84,12 @@ describe('Trends', () => {
     expect(screen.getByText('Fatigue and steps share 9 of the 10 days needed to compare them.')).toBeOnTheScreen();
   });
 
+  it('starts on a week while the history is no longer', async () => {
+    await renderTrends([buildSurveyRecord('2027-01-05')]);
+
+    expect(screen.getByRole('radio', { name: '7 days' })).toBeChecked();
+  });
+
   it('shows r with its shared days', async () => {
     await renderTrends(buildSleepPattern());
 

@@ -11,7 +11,7 @@ import { buildComparisons } from './comparisons/comparisons';
 import { InsightSection } from './insights/insight-section';
 import { MetricChips } from './metric-chips';
 import { useTrendMetrics } from './metrics/use-trend-metrics';
-import { getSelectedMetrics, RANGE_DAY_COUNTS } from './trend-selection';
+import { getDefaultDayCount, getSelectedMetrics, RANGE_DAY_COUNTS } from './trend-selection';
 import { useTrendSelection } from './use-trend-selection';
 
 const RANGE_OPTIONS = RANGE_DAY_COUNTS.map((dayCount) => ({ value: dayCount, label: `${dayCount} days` }));
@@ -22,7 +22,8 @@ export function TrendsScreen(): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
   const today = useToday();
   const metrics = useTrendMetrics();
-  const [{ metricKeys, dayCount }, changeSelection] = useTrendSelection();
+  const [{ metricKeys, dayCount: chosenDayCount }, changeSelection] = useTrendSelection();
+  const dayCount = chosenDayCount ?? getDefaultDayCount(metrics, today);
   const range = useMemo(() => getTrailingRange(today, dayCount), [today, dayCount]);
   const selectedMetrics = useMemo(() => getSelectedMetrics(metrics, metricKeys), [metrics, metricKeys]);
   const comparisons = useMemo(() => buildComparisons(selectedMetrics, range), [selectedMetrics, range]);
@@ -83,7 +84,7 @@ export function TrendsScreen(): ReactElement {
         <ComparisonCard key={comparison.key} comparison={comparison} />
       ))}
       {selectedMetrics.length === 1 && <Note>Add a second metric to see whether the two move together.</Note>}
-      {comparisons.length > 0 && dayCount < MINIMUM_SHARED_DAY_COUNT && (
+      {comparisons.length > 0 && chosenDayCount === 7 && (
         <Note>Comparisons use the days in the chart. Choose 30 or 90 days to include more.</Note>
       )}
       <InsightSection metrics={metrics} />

@@ -17,10 +17,12 @@ export type Scenario = {
   /** Replaces the last metric with a weekly task that improves with practice. */
   hasWeeklyTask?: boolean;
   dayCount?: number;
+  otherMetricCount?: number;
 };
 
+export const LAST_SIMULATED_DATE = '2027-01-11';
+
 const SYMPTOM_COUNT = 10;
-const OTHER_METRIC_COUNT = 8;
 const FACTOR_COUNT = 4;
 const MISSING_DAY_RATE = 0.2;
 
@@ -50,9 +52,9 @@ function drawWeeklyTask(random: RandomGenerator, dates: string[]): DailyValue[] 
 }
 
 export function simulateParticipant(scenario: Scenario, seed: number): MetricSeries[] {
-  const { plantedR = 0, dayCount = 90 } = scenario;
+  const { plantedR = 0, dayCount = 90, otherMetricCount = 8 } = scenario;
   const random = createSeededRandom(seed);
-  const dates = listDates(getTrailingRange('2027-01-11', dayCount));
+  const dates = listDates(getTrailingRange(LAST_SIMULATED_DATE, dayCount));
   const drawPresence = () => dates.map(() => random() >= MISSING_DAY_RATE);
   const sharedPresence = drawPresence();
   const buildMetric = (key: string, kind: MetricKind, latentValues: number[]): MetricSeries => {
@@ -64,7 +66,7 @@ export function simulateParticipant(scenario: Scenario, seed: number): MetricSer
     return { key, kind, values: values.filter((_, dayIndex) => presence[dayIndex]) };
   };
 
-  const latentMetrics = Array.from({ length: OTHER_METRIC_COUNT }, () => drawLatentSeries(random, scenario, dayCount));
+  const latentMetrics = Array.from({ length: otherMetricCount }, () => drawLatentSeries(random, scenario, dayCount));
   const symptoms = Array.from({ length: SYMPTOM_COUNT }, (_, index) => {
     const r = index === 0 ? plantedR : 0;
     const latentValues = drawLatentSeries(random, scenario, dayCount).map(

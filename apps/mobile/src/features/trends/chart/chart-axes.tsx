@@ -2,10 +2,9 @@ import type { LocalDate } from '@daymark/domain';
 import type { ReactElement } from 'react';
 import { G, Line, Text as SvgText } from 'react-native-svg';
 import { formatShortDate, formatWeekdayInitial, getTypeStyle, useTheme } from '../../../ui';
-import { type AxisLayout, getColumnCenter, type PlotArea } from './chart-layout';
+import { type AxisLayout, getColumnCenter, MAXIMUM_NUMERIC_AXIS_COUNT, type PlotArea } from './chart-layout';
 
 export const WEEK_DAY_COUNT = 7;
-export const MAXIMUM_NUMERIC_AXIS_COUNT = 2;
 export const LABEL_GAP = 8;
 
 const GRID_FRACTIONS = [0, 0.5, 1];

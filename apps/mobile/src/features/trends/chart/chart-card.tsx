@@ -6,7 +6,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   Card,
-  formatCount,
+  EmptyState,
   formatShortDate,
   formatWeekday,
   formatWeekdayDate,
@@ -32,17 +32,27 @@ function findLatestDate(metrics: TrendMetric[]): LocalDate | undefined {
     .at(-1);
 }
 
-/** `range` ends today. The readout starts on the latest date that has a value. */
+/** `range` ends today. The readout starts on the latest date that has a value, and returns to it when `metrics` change. */
 export function ChartCard({ metrics, range, onShowTable }: ChartCardProps): ReactElement {
   const dates = useMemo(() => listDates(range), [range]);
   const summary = useMemo(() => summarizeChart(metrics, range), [metrics, range]);
   const eventLabelsByDate = useEventLabels(range);
-  const [chosenDate, setChosenDate] = useState<LocalDate>();
+  const [choice, setChoice] = useState<{ date?: LocalDate; metrics: TrendMetric[] }>();
   const [announcement, setAnnouncement] = useState<string>();
   useAnnouncement(announcement);
 
   const latestDate = findLatestDate(metrics);
-  const selectedDate = [chosenDate, latestDate].find((date) => date && date >= range.from) ?? range.to;
+  if (!latestDate || latestDate < range.from) {
+    const message = `Nothing was recorded in these ${dates.length} days. Try another range, or add a metric.`;
+    return (
+      <Card>
+        <EmptyState illustration="emptyTrends" title="No data in this range" message={message} />
+      </Card>
+    );
+  }
+
+  const chosenDate = choice?.metrics === metrics ? choice.date : undefined;
+  const selectedDate = chosenDate && dates.includes(chosenDate) ? chosenDate : latestDate;
   const selectedIndex = dates.indexOf(selectedDate);
   const weekdayText = selectedDate === range.to ? 'Today' : formatWeekday(selectedDate).slice(0, 3);
 
@@ -50,7 +60,7 @@ export function ChartCard({ metrics, range, onShowTable }: ChartCardProps): Reac
     const date = dates[selectedIndex + offset];
     if (!date) return;
     const valueTexts = metrics.map((metric) => `${metric.label}, ${formatMetricOnDate(metric, date)}`);
-    setChosenDate(date);
+    setChoice({ date, metrics });
     setAnnouncement([formatWeekdayDate(date), ...valueTexts, ...(eventLabelsByDate.get(date) ?? [])].join('. '));
   }
 
@@ -81,13 +91,8 @@ export function ChartCard({ metrics, range, onShowTable }: ChartCardProps): Reac
         eventDates={[...eventLabelsByDate.keys()]}
         selectedIndex={selectedIndex}
         accessibilityLabel={summary}
-        onSelectIndex={(index) => setChosenDate(dates[index])}
+        onSelectIndex={(index) => setChoice({ date: dates[index], metrics })}
       />
-      {(!latestDate || latestDate < range.from) && (
-        <Text variant="caption" color="textSecondary">
-          Nothing was recorded in these {formatCount(dates.length, 'day')}. Try another range or metric.
-        </Text>
-      )}
       {eventLabelsByDate.size > 0 && (
         <Row gap="sm">
           <EventKey />

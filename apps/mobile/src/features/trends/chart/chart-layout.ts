@@ -1,6 +1,9 @@
 import type { LocalDate } from '@daymark/domain';
 import type { MetricAxis, TrendMetric } from '../metrics/trend-metric';
 
+/** More units than this share one axis, from "Lower" to "Higher". */
+export const MAXIMUM_NUMERIC_AXIS_COUNT = 2;
+
 export type Point = { x: number; y: number };
 
 /** `tickLabels` run from the top grid line to the bottom one. */
@@ -31,11 +34,14 @@ function listDisplayValues(metric: TrendMetric, dates: LocalDate[]): DisplayValu
 /** Returns each metric's values on `dates`, and one axis per unit. */
 export function buildChartData(metrics: TrendMetric[], dates: LocalDate[]): ChartData {
   const columns = metrics.map((metric) => ({ axis: metric.axis, displayValues: listDisplayValues(metric, dates) }));
+  const isNumeric = new Set(metrics.map(({ axis }) => axis.unit)).size <= MAXIMUM_NUMERIC_AXIS_COUNT;
   const series = columns.map(({ axis, displayValues }) => {
     const unitValues = columns
       .filter((column) => column.axis.unit === axis.unit)
       .flatMap((column) => column.displayValues.filter((value) => value !== null));
-    return { axis: fitAxis(axis, unitValues), displayValues };
+    // Without numbers, a baseline of 0 tells nothing and only flattens the line.
+    const minimum = isNumeric || axis.maximum !== undefined ? axis.minimum : undefined;
+    return { axis: fitAxis({ ...axis, minimum }, unitValues), displayValues };
   });
   return { axes: [...new Map(series.map(({ axis }) => [axis.unit, axis])).values()], series };
 }

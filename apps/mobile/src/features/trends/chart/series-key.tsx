@@ -3,7 +3,7 @@ import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '../../../ui';
 import { buildDiamondPath, getSeriesStyle } from './series-paths';
 
-const WIDTH = 30;
+const WIDTH = 26;
 const HEIGHT = 14;
 const CENTER = { x: WIDTH / 2, y: HEIGHT / 2 };
 
@@ -13,14 +13,14 @@ export function SeriesKey({ seriesIndex }: { seriesIndex: number }): ReactElemen
   const { color, dashArray, buildMarkerPath } = getSeriesStyle(seriesIndex);
   return (
     <Svg width={WIDTH} height={HEIGHT} aria-hidden style={{ flexShrink: 0 }}>
+      {/* Both halves start at the outer end, so that the dashes are symmetric. */}
       <Path
-        d={`M${CENTER.x - 9},${CENTER.y}H2M${CENTER.x + 9},${CENTER.y}H${WIDTH - 2}`}
+        d={`M1.5,${CENTER.y}H${CENTER.x}M${WIDTH - 1.5},${CENTER.y}H${CENTER.x}`}
         stroke={colors[color]}
         strokeWidth={3}
         strokeLinecap="round"
         strokeDasharray={dashArray}
       />
-      {!dashArray && <Path d={`M2,${CENTER.y}H${WIDTH - 2}`} stroke={colors[color]} strokeWidth={3} />}
       <Path d={buildMarkerPath(CENTER, 4.5)} fill={colors[color]} />
     </Svg>
   );

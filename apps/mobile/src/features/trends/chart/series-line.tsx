@@ -16,7 +16,7 @@ export const SeriesLine = memo(function SeriesLine({ points, seriesIndex }: Seri
   const isDense = points.length > DENSE_DAY_COUNT;
   const isWeek = points.length === WEEK_DAY_COUNT;
   const markedPoints = isWeek ? points.filter((point) => point !== null) : listRunEnds(points);
-  const markerRadius = isWeek ? 5 : isDense ? 2.5 : 3.5;
+  const markerRadius = isWeek ? 5 : isDense ? 3 : 4;
   return (
     <G>
       <Path

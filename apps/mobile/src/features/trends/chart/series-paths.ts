@@ -1,5 +1,5 @@
 import { line } from 'd3-shape';
-import type { ColorName } from '../../../ui';
+import type { ColorName } from '../../../ui/theme/colors';
 import type { Point } from './chart-layout';
 
 export type SeriesStyle = {
@@ -16,7 +16,7 @@ const SERIES_STYLES: SeriesStyle[] = [
   },
   {
     color: 'series2',
-    dashArray: '6 6',
+    dashArray: '4 6',
     buildMarkerPath: ({ x, y }, radius) => `M${x - radius},${y - radius}h${2 * radius}v${2 * radius}h${-2 * radius}Z`,
   },
   {

@@ -4,8 +4,15 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { getTypeStyle, useHorizontalDrag, useTheme } from '../../../ui';
 import type { TrendMetric } from '../metrics/trend-metric';
-import { ChartAxes, LABEL_GAP, MAXIMUM_NUMERIC_AXIS_COUNT } from './chart-axes';
-import { type AxisLayout, buildChartData, getColumnCenter, type PlotArea, projectSeries } from './chart-layout';
+import { ChartAxes, LABEL_GAP } from './chart-axes';
+import {
+  type AxisLayout,
+  buildChartData,
+  getColumnCenter,
+  MAXIMUM_NUMERIC_AXIS_COUNT,
+  type PlotArea,
+  projectSeries,
+} from './chart-layout';
 import { SeriesLine } from './series-line';
 import { buildDiamondPath, getSeriesStyle } from './series-paths';
 
@@ -87,7 +94,7 @@ export function TrendChart({
             <ChartAxes axes={axes} dates={dates} area={area} dateBaseline={height - 0.3 * fontSize} />
             <Path
               d={eventCenters.map(({ x, y }) => `M${x},${y}V${area.top + area.height}`).join('')}
-              stroke={colors.accent}
+              stroke={colors.border}
             />
             <Path d={eventCenters.map((center) => buildDiamondPath(center, 6)).join('')} fill={colors.accentText} />
             {seriesPoints

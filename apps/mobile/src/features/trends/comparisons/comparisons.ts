@@ -18,10 +18,14 @@ type MetricPair = [condition: TrendMetric, outcome: TrendMetric];
 /** A sentence reads "On days with [the earlier kind], you tended to have [the later kind]". */
 const SENTENCE_ORDER: MetricKind[] = ['dailyFactor', 'health', 'task', 'symptom'];
 
-/** Returns "More sleep, less trouble with fatigue". */
-export function formatDirection([condition, outcome]: MetricPair, r: number): string {
-  const conditionText = condition.kind === 'dailyFactor' ? condition.wording.noun : condition.wording.higher;
-  return capitalizeSentence(`${conditionText}, ${r > 0 ? outcome.wording.higher : outcome.wording.lower}`);
+/** Returns "More sleep, less trouble with fatigue", or for a factor "More trouble with mood on days with stress". */
+function formatDirection([condition, outcome]: MetricPair, r: number): string {
+  const outcomeText = r > 0 ? outcome.wording.higher : outcome.wording.lower;
+  return capitalizeSentence(
+    condition.kind === 'dailyFactor'
+      ? `${outcomeText} on days ${condition.wording.higherDays}`
+      : `${condition.wording.higher}, ${outcomeText}`,
+  );
 }
 
 function listConstantNouns(pair: MetricPair): string[] {

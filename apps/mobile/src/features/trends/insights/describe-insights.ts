@@ -1,5 +1,5 @@
 import { computeGroupContrast, type DayGroup, findInsights, type Insight } from '@daymark/domain';
-import { formatDirection } from '../comparisons/comparisons';
+import { capitalizeSentence } from '../metrics/sentence-case';
 import type { TrendMetric } from '../metrics/trend-metric';
 
 export type DescribedInsight = {
@@ -35,7 +35,13 @@ function describeInsight(metrics: TrendMetric[], { symptomKey, metricKey, r }: I
 
   const daysText = describeDays(namedSide, contrast.threshold);
   const sentence = `On days ${daysText}, your ${symptom.wording.noun} averaged ${namedMean}, against ${otherMean} on other days.`;
-  return [{ symptom, metric, title: formatDirection([metric, symptom], r), sentence, namedDays, otherDays }];
+  const levelText = r > 0 ? metric.wording.higher : metric.wording.lower;
+  const title = capitalizeSentence(
+    metric.kind === 'dailyFactor'
+      ? `${symptom.wording.higher} on days ${daysText}`
+      : `${levelText}, ${symptom.wording.higher}`,
+  );
+  return [{ symptom, metric, title, sentence, namedDays, otherDays }];
 }
 
 /** Returns the insights as sentences in real units, strongest first. */

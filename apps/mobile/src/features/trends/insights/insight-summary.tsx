@@ -4,7 +4,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button, Card, createStyleHook, Divider, formatCount, RADII, Row, SPACING, Stack, Text } from '../../../ui';
+import { Button, Card, createStyleHook, Divider, RADII, Row, SPACING, Stack, Text } from '../../../ui';
 import type { DescribedInsight } from './describe-insights';
 
 function AverageBar({ label, group, isNamed }: { label: string; group: DayGroup; isNamed?: boolean }): ReactElement {
@@ -13,7 +13,7 @@ function AverageBar({ label, group, isNamed }: { label: string; group: DayGroup;
   return (
     <Stack accessible gap="xs">
       <Row justify="space-between" align="flex-end">
-        <Text variant="caption" color="textSecondary">{`${label} (${group.dayCount})`}</Text>
+        <Text variant="caption" color="textSecondary">{`${label} ${group.dayCount} days`}</Text>
         <Text isTabular variant="captionStrong">{`${group.meanScore.toFixed(1)} of ${MAXIMUM_SLIDER_VALUE}`}</Text>
       </Row>
       <View style={styles.track}>
@@ -50,10 +50,10 @@ export function InsightSummary({ insight, eyebrow }: InsightSummaryProps): React
           </Text>
           <Text>{sentence}</Text>
         </Stack>
-        <AverageBar isNamed label="Those days" group={namedDays} />
-        <AverageBar label="Other days" group={otherDays} />
+        <AverageBar isNamed label="Those" group={namedDays} />
+        <AverageBar label="Other" group={otherDays} />
         <Text variant="caption" color="textSecondary">
-          {`From ${formatCount(namedDays.dayCount + otherDays.dayCount, 'day')}. A pattern does not show a cause.`}
+          A pattern does not show a cause.
         </Text>
       </Stack>
       <Divider />
