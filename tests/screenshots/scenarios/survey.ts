@@ -1,5 +1,5 @@
 import type { Scenario } from '../scenario';
-import { answerSliders, startSurvey, submitSurvey, tapScore, TYPICAL_SCORES } from './survey/steps';
+import { answerSliders, dragSlider, startSurvey, submitSurvey, TYPICAL_SCORES } from './survey/steps';
 
 export const scenarios: Scenario[] = [
   {
@@ -17,7 +17,7 @@ export const scenarios: Scenario[] = [
     account: 'new',
     async run(context) {
       await answerSliders(context, TYPICAL_SCORES.slice(0, 5));
-      await tapScore(context, 6);
+      await dragSlider(context, 1, 6);
     },
   },
   {
@@ -59,6 +59,22 @@ export const scenarios: Scenario[] = [
       await context.advanceClock(240_000);
       await context.waitForText('It’s after midnight');
     },
+  },
+  {
+    route: 'Survey',
+    state: 'feedback text',
+    account: 'new',
+    async run({ press, type }) {
+      for (const name of ['More', 'Feedback survey', ...Array(4).fill('Skip this question')]) await press(name);
+      await type('Comment', 'I would like a second reminder on weekends.');
+    },
+  },
+  {
+    route: 'Survey',
+    state: 'not downloaded',
+    account: 'new',
+    prepareServer: ({ server }) => server.database.pool.query("update survey_definitions set definition = '{}'"),
+    run: startSurvey,
   },
   { route: 'Survey', state: 'done', account: 'new', run: submitSurvey },
   {

@@ -2,14 +2,19 @@ import type { ScenarioContext } from '../../scenario';
 
 export const startSurvey = ({ press }: ScenarioContext) => press('Start today’s survey');
 
-export const tapScore = ({ page }: ScenarioContext, score: number) =>
-  page.getByRole('slider').getByText(String(score), { exact: true }).click();
+const findBar = ({ page }: ScenarioContext, score: number) =>
+  page.getByRole('slider').getByText(String(score), { exact: true });
+
+export async function dragSlider(context: ScenarioContext, fromScore: number, toScore: number) {
+  await findBar(context, fromScore).dragTo(findBar(context, toScore), { steps: 10 });
+  await context.page.locator(`[role="slider"][aria-valuenow="${toScore}"]`).waitFor();
+}
 
 /** Starts the survey and answers consecutive sliders; null skips one. */
 export async function answerSliders(context: ScenarioContext, scores: (number | null)[]) {
   await startSurvey(context);
   for (const score of scores) {
-    if (score !== null) await tapScore(context, score);
+    if (score !== null) await findBar(context, score).click();
     await context.press(score === null ? 'Skip this question' : 'Next');
   }
 }

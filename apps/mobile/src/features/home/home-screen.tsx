@@ -1,10 +1,9 @@
 import { DAILY_SURVEY_ID } from '@daymark/domain';
 import { useNavigation } from '@react-navigation/native';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import NotebookText from 'lucide-react-native/icons/notebook-text';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useLocalHour, useLocalQuery, useSignedInAccount, useToday } from '../../data';
-import { formatWeekdayDate, ListGroup, ListRow, Screen, SectionHeading } from '../../ui';
+import { formatWeekdayDate, ListGroup, ListRow, Screen } from '../../ui';
 import { AnnouncementsButton } from '../announcements';
 import { LatestReportCard } from '../reports';
 import { ReconsentCard, SubStudyCards } from '../sub-studies';
@@ -22,21 +21,17 @@ function getGreeting(hour: number): string {
   return hour >= 12 && hour < 17 ? 'Good afternoon' : 'Good evening';
 }
 
-function EventShortcuts(): ReactElement {
+function EventShortcut(): ReactElement {
   const navigation = useNavigation();
   return (
-    <>
-      <SectionHeading title="For your next visit" />
-      <ListGroup>
-        <ListRow
-          icon={CalendarPlus}
-          title="Log an event"
-          subtitle="A fall, an infection, a question to ask"
-          onPress={() => navigation.navigate('EventEditor')}
-        />
-        <ListRow icon={NotebookText} title="Your event log" onPress={() => navigation.navigate('EventLog')} />
-      </ListGroup>
-    </>
+    <ListGroup>
+      <ListRow
+        icon={CalendarPlus}
+        title="Log an event"
+        subtitle="A fall, an infection or a question"
+        onPress={() => navigation.navigate('EventEditor')}
+      />
+    </ListGroup>
   );
 }
 
@@ -65,12 +60,12 @@ export function HomeScreen(): ReactElement {
       <DiscardedDraftNotice surveyId={DAILY_SURVEY_ID} />
       <SurveyCard today={today} hasEntries={summary.hasEntries} />
       <WeekCard today={today} summary={summary} />
-      <LatestReportCard />
+      <EventShortcut />
       <ComparisonCountdownCard surveyCount={summary.surveyCount} />
-      <InsightCard />
+      <LatestReportCard />
       <DueTasksSection />
       <SubStudyCards />
-      <EventShortcuts />
+      <InsightCard />
     </Screen>
   );
 }

@@ -70,12 +70,13 @@ export function SurveyCard({ today, hasEntries }: { today: LocalDate; hasEntries
   );
 }
 
-const useStyles = createStyleHook(({ colorScheme }) => ({
+const useStyles = createStyleHook(({ colorScheme, isLargeText }) => ({
   body: { padding: SPACING.xl },
   doneCard: {
     minHeight: 104,
     justifyContent: 'center',
     gap: 0,
+    paddingRight: isLargeText ? SPACING.xl : '30%',
     borderWidth: 0,
     backgroundColor: PALETTES[colorScheme].sky,
   },

@@ -41,7 +41,7 @@ export function WeekCard({ today, summary }: { today: LocalDate; summary: HomeSu
     );
   }
 
-  const day = latest.date === today ? 'today' : `on ${formatWeekday(latest.date)}`;
+  const day = latest.date === today ? 'today' : formatWeekday(latest.date);
   const hasSymptom = highest.score > 0;
   const comparisons = latest.date === today ? latest.symptoms.filter(({ score }) => score > 0) : [];
   return (
@@ -52,7 +52,7 @@ export function WeekCard({ today, summary }: { today: LocalDate; summary: HomeSu
             This week
           </Text>
           <Text role="heading" variant="headline">
-            {hasSymptom ? `${highest.label} bothered you most ${day}` : `Every score was 0 ${day}`}
+            {hasSymptom ? `${highest.label} was ${day}’s top symptom` : `All of ${day}’s scores were 0`}
           </Text>
         </Stack>
         <WeekRow accessibilityLabel={`${highest.label} this week`} days={weekDays} today={today} firstDate={joinDate} />

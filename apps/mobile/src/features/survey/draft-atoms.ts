@@ -12,26 +12,32 @@ export type AnswerAtom = WritableAtom<SurveyAnswer, [SurveyAnswer], void>;
 export type DraftAtoms = {
   draftAtom: Atom<SurveyDraft>;
   questionIndexAtom: WritableAtom<number, [number], void>;
+  /** False while the last change to the draft has failed to reach the database. */
+  isStoredAtom: Atom<boolean>;
   errorAtom: PrimitiveAtom<string | null>;
   createAnswerAtom(itemId: string): AnswerAtom;
 };
 
 export function createDraftAtoms(store: AccountStore, initialDraft: SurveyDraft): DraftAtoms {
   const draftAtom = atom(initialDraft);
+  const isStoredAtom = atom(true);
   const errorAtom = atom<string | null>(null);
 
   const updateAtom = atom(null, (get, set, changes: Partial<SurveyDraft>) => {
     set(draftAtom, { ...get(draftAtom), ...changes });
     try {
       saveDraft(store, get(draftAtom));
+      set(isStoredAtom, true);
       set(errorAtom, null);
     } catch {
+      set(isStoredAtom, false);
       set(errorAtom, DRAFT_ERROR);
     }
   });
 
   return {
     draftAtom,
+    isStoredAtom,
     errorAtom,
     questionIndexAtom: atom(
       (get) => get(draftAtom).questionIndex,

@@ -1,19 +1,22 @@
 import type { ReactElement } from 'react';
 import { Button, formatCount, Sheet, Text } from '../../ui';
 
+export type DraftLifetime = 'untilMidnight' | 'unlimited' | 'expired' | 'notStored';
+
 type LeaveSheetProps = {
   answerCount: number;
   /** How long the draft lasts after leaving. */
-  draftLifetime: 'untilMidnight' | 'unlimited' | 'none';
+  draftLifetime: DraftLifetime;
   onSave(): void;
   onLeave(): void;
   onClose(): void;
 };
 
-const EXPLANATIONS = {
+const EXPLANATIONS: Record<DraftLifetime, string> = {
   untilMidnight: 'Come back any time before midnight, or save now and be done. Saving skips the rest.',
   unlimited: 'Come back any time, or save now and be done. Saving skips the rest.',
-  none: 'It’s after midnight, so this survey can’t be opened again. Save now to keep your answers.',
+  notStored: 'This phone couldn’t keep your progress, so leaving now loses it. Free up some storage, then save.',
+  expired: 'It’s after midnight, so this survey can’t be opened again. Save now to keep your answers.',
 };
 
 export function LeaveSheet({ answerCount, draftLifetime, onSave, onLeave, onClose }: LeaveSheetProps): ReactElement {
@@ -27,7 +30,9 @@ export function LeaveSheet({ answerCount, draftLifetime, onSave, onLeave, onClos
           <Button label="Save what I’ve answered" onPress={onSave} />
           <Button
             variant="secondary"
-            label={draftLifetime === 'none' ? 'Leave without saving' : 'Come back later'}
+            label={
+              draftLifetime === 'expired' || draftLifetime === 'notStored' ? 'Leave without saving' : 'Come back later'
+            }
             onPress={onLeave}
           />
         </>

@@ -9,7 +9,7 @@ import { Banner, Button, formatShortDate, formatTime, formatWeekdayDate, InlineE
 import { AnswerInput } from './answer-input';
 import { DiscardedDraftNotice } from './discarded-draft-notice';
 import type { DraftAtoms } from './draft-atoms';
-import { LeaveSheet } from './leave-sheet';
+import { LeaveSheet, type DraftLifetime } from './leave-sheet';
 import { useSurveyFlow, type SurveyFlowOptions } from './use-survey-flow';
 
 function FlowError({ atoms }: { atoms: DraftAtoms }): ReactElement {
@@ -25,13 +25,22 @@ export function QuestionScreen(options: SurveyFlowOptions): ReactElement {
   const isAfterMidnight = useToday() > date && isDated;
   const [leaveAction, setLeaveAction] = useState<NavigationAction | null>(null);
 
+  const isStored = useAtomValue(atoms.isStoredAtom);
+  const isLostOnLeaving = isAfterMidnight || !isStored;
+
+  function getDraftLifetime(): DraftLifetime {
+    if (isAfterMidnight) return 'expired';
+    if (!isStored) return 'notStored';
+    return isDated ? 'untilMidnight' : 'unlimited';
+  }
+
   function requestLeave(action: NavigationAction): void {
     if (flow.getAnswerCount() > 0) setLeaveAction(action);
     else navigation.dispatch(action);
   }
-  // After midnight, leaving ends the draft, so every way out asks first, the system's back gesture too.
-  usePreventRemove(isAfterMidnight, ({ data }) => requestLeave(data.action));
-  const finishLater = (): void => (isAfterMidnight ? navigation.goBack() : requestLeave(CommonActions.goBack()));
+  // When leaving loses the draft, every way out asks first, the system's back gesture too.
+  usePreventRemove(isLostOnLeaving, ({ data }) => requestLeave(data.action));
+  const finishLater = (): void => (isLostOnLeaving ? navigation.goBack() : requestLeave(CommonActions.goBack()));
 
   const scrollRef = useRef<ScrollView>(null);
   useEffect(() => {
@@ -81,7 +90,7 @@ export function QuestionScreen(options: SurveyFlowOptions): ReactElement {
       {leaveAction && (
         <LeaveSheet
           answerCount={flow.getAnswerCount()}
-          draftLifetime={isAfterMidnight ? 'none' : isDated ? 'untilMidnight' : 'unlimited'}
+          draftLifetime={getDraftLifetime()}
           onClose={() => setLeaveAction(null)}
           onSave={() => {
             setLeaveAction(null);

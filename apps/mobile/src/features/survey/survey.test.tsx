@@ -304,6 +304,16 @@ describe('a draft', () => {
     expect(screen.getByRole('button', { name: 'Start today’s survey' })).toBeOnTheScreen();
   });
 
+  test('that could not be written is not left without a warning', async () => {
+    const app = await openSurvey();
+    app.platform.databaseFiles.isDiskFull = true;
+    tapScore(3);
+
+    await app.press('Back');
+
+    expect(screen.getByText(/leaving now loses it/)).toBeOnTheScreen();
+  });
+
   test('without answers leaves no notice', async () => {
     const app = await openSurvey({ now: BEFORE_MIDNIGHT });
     await skipQuestions(app, 1);

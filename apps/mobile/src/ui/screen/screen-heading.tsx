@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import type { Text as NativeText } from 'react-native';
+import { StyleSheet, View, type Text as NativeText } from 'react-native';
 import { useAccessibilityFocus } from '../accessibility/use-accessibility-focus';
 import { Row, Stack } from '../components/stack';
 import { Text } from '../components/text';
-import { SPACING } from '../theme/tokens';
+import { SPACING, TARGET_SIZES } from '../theme/tokens';
 
 export type ScreenHeadingProps = {
   title?: string;
@@ -21,17 +21,25 @@ export function ScreenHeading({ title, eyebrow, subtitle, isLarge, action }: Pro
   return (
     <Stack gap="xs" style={{ marginBottom: isLarge ? 0 : SPACING.xs }}>
       {eyebrow ? (
-        <Text variant="captionStrong" color="textSecondary">
-          {eyebrow}
-        </Text>
+        <Row justify="space-between" gap="xs">
+          <Text variant="captionStrong" color="textSecondary">
+            {eyebrow}
+          </Text>
+          {action ? <View style={styles.eyebrowAction}>{action}</View> : null}
+        </Row>
       ) : null}
-      <Row justify="space-between" gap="xs" isWrapping>
+      <Row justify="space-between" gap="xs" isWrapping style={isLarge && !eyebrow && styles.largeTitleRow}>
         <Text ref={titleRef} variant={isLarge ? 'title1' : 'title2'}>
           {title}
         </Text>
-        {action}
+        {!eyebrow && action}
       </Row>
       {subtitle ? <Text color="textSecondary">{subtitle}</Text> : null}
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  largeTitleRow: { minHeight: TARGET_SIZES.minimum },
+  eyebrowAction: { marginVertical: -SPACING.md },
+});
