@@ -17,6 +17,19 @@ export const scenarios: Scenario[] = [
   { route: 'Home', state: 'after the first survey', account: 'new', run: submitAndReturn },
   { route: 'Home', state: 'survey due', account: 'demo' },
   { route: 'Home', state: 'survey done', account: 'demo', run: submitAndReturn },
+  {
+    route: 'Home',
+    state: 'consent e-mail delayed',
+    account: 'new',
+    async preparePhone({ server, participant, intercept }) {
+      const { body: account } = await server.request('GET', '/account', { sessionToken: participant?.sessionToken });
+      await intercept('/account', {
+        status: 200,
+        json: { ...account, consents: [{ ...account.consents[0], emailStatus: 'retrying' }] },
+      });
+    },
+    run: ({ waitForText }) => waitForText('we will resend'),
+  },
   { route: 'Home', state: 'draft', account: 'new', run: leaveDraft },
   {
     route: 'Home',

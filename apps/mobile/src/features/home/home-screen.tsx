@@ -1,6 +1,7 @@
 import { DAILY_SURVEY_ID } from '@daymark/domain';
 import { useNavigation } from '@react-navigation/native';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import NotebookText from 'lucide-react-native/icons/notebook-text';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useLocalHour, useLocalQuery, useSignedInAccount, useToday } from '../../data';
 import { formatWeekdayDate, ListGroup, ListRow, Screen } from '../../ui';
@@ -21,7 +22,7 @@ function getGreeting(hour: number): string {
   return hour >= 12 && hour < 17 ? 'Good afternoon' : 'Good evening';
 }
 
-function EventShortcut(): ReactElement {
+function EventShortcuts(): ReactElement {
   const navigation = useNavigation();
   return (
     <ListGroup>
@@ -31,6 +32,7 @@ function EventShortcut(): ReactElement {
         subtitle="A fall, an infection or a question"
         onPress={() => navigation.navigate('EventEditor')}
       />
+      <ListRow icon={NotebookText} title="Your event log" onPress={() => navigation.navigate('EventLog')} />
     </ListGroup>
   );
 }
@@ -60,7 +62,7 @@ export function HomeScreen(): ReactElement {
       <DiscardedDraftNotice surveyId={DAILY_SURVEY_ID} />
       <SurveyCard today={today} hasEntries={summary.hasEntries} />
       <WeekCard today={today} summary={summary} />
-      <EventShortcut />
+      <EventShortcuts />
       <ComparisonCountdownCard surveyCount={summary.surveyCount} />
       <LatestReportCard />
       <DueTasksSection />

@@ -91,13 +91,11 @@ test('a launch reads no more rows with five years of history than with 90 days',
   async function countLaunchRows(dayCount: number) {
     const app = await renderParticipantApp({
       joinDate: addDays(MONDAY, 1 - dayCount),
-      prepare(store) {
-        saveHistory(store, dayCount);
-        markRecordsUploaded(store);
-      },
+      prepare: (store) => saveHistory(store, dayCount),
     });
     // The first launch builds the weekly reports of the whole history.
     await app.quit();
+    markRecordsUploaded(app.store);
     app.platform.databaseFiles.readRowCount = 0;
     await app.launch();
     await app.quit();

@@ -1,20 +1,12 @@
 import type { ReactElement } from 'react';
-import { Circle, G, Path, Rect } from 'react-native-svg';
+import { G, Path, Rect } from 'react-native-svg';
 import type { DrawingProps } from '../palettes';
-import { Cloud, Tree } from '../shapes';
+import { Landscape } from '../scene-parts';
 
 export function ConsentDrawing({ palette }: DrawingProps): ReactElement {
   return (
     <>
-      <Rect width={350} height={200} fill={palette.sky} />
-      <Circle cx={282} cy={116} r={50} fill={palette.halo} />
-      <Circle cx={282} cy={116} r={32} fill={palette.sun} />
-      <Cloud x={34} y={58} scale={1} fill={palette.cloud} />
-      <Path d="M0 128C30 108 62 106 100 122S180 150 230 140S310 116 350 126V200H0z" fill={palette.hillFar} />
-      <Tree x={40} y={158} scale={0.95} fill={palette.hillMiddle} />
-      <Tree x={60} y={158} scale={0.65} fill={palette.hillMiddle} />
-      <Path d="M0 164C50 146 90 152 140 166S250 176 290 160S335 150 350 152V200H0z" fill={palette.hillMiddle} />
-      <Path d="M0 184C70 172 130 194 200 190S310 176 350 184V200H0z" fill={palette.hillNear} />
+      <Landscape palette={palette} />
       <G transform="rotate(-9 165 110)">
         <Rect x={106} y={32} width={108} height={146} rx={10} fill={palette.paperShade} />
       </G>
@@ -22,7 +14,7 @@ export function ConsentDrawing({ palette }: DrawingProps): ReactElement {
         <Rect x={120} y={24} width={112} height={152} rx={10} fill={palette.paper} />
         <Rect x={134} y={41} width={52} height={8} rx={4} fill={palette.indigo} />
         <Path
-          d="M135 68l3 3 6-7"
+          d="M135 68l3 3 6-7M135 86l3 3 6-7M135 104l3 3 6-7"
           fill="none"
           stroke={palette.indigo}
           strokeWidth={2.5}
@@ -30,23 +22,7 @@ export function ConsentDrawing({ palette }: DrawingProps): ReactElement {
           strokeLinejoin="round"
         />
         <Rect x={152} y={65} width={64} height={6} rx={3} fill={palette.lavender} />
-        <Path
-          d="M135 86l3 3 6-7"
-          fill="none"
-          stroke={palette.indigo}
-          strokeWidth={2.5}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-        />
         <Rect x={152} y={83} width={52} height={6} rx={3} fill={palette.lavender} />
-        <Path
-          d="M135 104l3 3 6-7"
-          fill="none"
-          stroke={palette.indigo}
-          strokeWidth={2.5}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-        />
         <Rect x={152} y={101} width={60} height={6} rx={3} fill={palette.lavender} />
         <Path
           d="M136 148c8-4 16-24 10-24s-6 28 0 27s8-14 12-12s0 11 5 10s6-8 10-7s3 6 14 3"

@@ -1,25 +1,13 @@
 import type { ReactElement } from 'react';
-import { Circle, G, Path, Rect } from 'react-native-svg';
+import { Path, Rect } from 'react-native-svg';
 import type { DrawingProps } from '../palettes';
-import { Cloud, Tree } from '../shapes';
+import { Landscape, Phone } from '../scene-parts';
 
 export function TaskCalculationDrawing({ palette }: DrawingProps): ReactElement {
   return (
     <>
-      <Rect width={350} height={200} fill={palette.sky} />
-      <G transform="matrix(-1 0 0 1 350 0)">
-        <Circle cx={282} cy={116} r={50} fill={palette.halo} />
-        <Circle cx={282} cy={116} r={32} fill={palette.sun} />
-        <Cloud x={34} y={58} scale={1} fill={palette.cloud} />
-        <Path d="M0 128C30 108 62 106 100 122S180 150 230 140S310 116 350 126V200H0z" fill={palette.hillFar} />
-        <Tree x={40} y={158} scale={0.95} fill={palette.hillMiddle} />
-        <Tree x={60} y={158} scale={0.65} fill={palette.hillMiddle} />
-        <Path d="M0 164C50 146 90 152 140 166S250 176 290 160S335 150 350 152V200H0z" fill={palette.hillMiddle} />
-        <Path d="M0 184C70 172 130 194 200 190S310 176 350 184V200H0z" fill={palette.hillNear} />
-      </G>
-      <Rect x={113} y={18} width={124} height={210} rx={22} fill={palette.ink} />
-      <Rect x={118} y={23} width={114} height={200} rx={17} fill={palette.paper} />
-      <Rect x={162} y={29} width={26} height={6} rx={3} fill={palette.ink} />
+      <Landscape palette={palette} isMirrored />
+      <Phone palette={palette} />
       <Path
         d="M151 80V54L137 73H156M168 67h14M175 60v14M195 54h17L201 80"
         fill="none"
