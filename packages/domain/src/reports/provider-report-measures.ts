@@ -45,7 +45,7 @@ type Measure = {
   maximum: number;
 };
 
-type MeasureSummary = { row: MeasureRow; change: number; isComparable: boolean };
+type MeasureSummary = { row: MeasureRow; mean: number; change: number; isComparable: boolean };
 
 export function countThirdDays(dayCount: number): number {
   return Math.floor(dayCount / 3);
@@ -64,6 +64,7 @@ function summarizeMeasure({ label, unit, values, fractionDigitCount, maximum }: 
   const highDayCount = allValues.filter((value) => value >= HIGH_SCORE_THRESHOLD).length;
   const formatMean = (sample: number[]): string => formatReportNumber(computeMeanOrNull(sample), fractionDigitCount);
   return {
+    mean: computeMeanOrNull(allValues) ?? 0,
     change: change ?? 0,
     isComparable: Math.min(firstValues.length, lastValues.length) >= MINIMUM_THIRD_ANSWER_COUNT,
     row: {
@@ -87,7 +88,7 @@ function describeLargestChange({ row, change }: MeasureSummary): LargestChange {
   return { label, firstThird, lastThird, magnitude, direction: change > 0 ? 'worse' : 'better' };
 }
 
-/** Returns the symptoms that have an answer on one of `dates`, largest change first. */
+/** Returns the symptoms that have an answer on one of `dates`, highest mean first. */
 export function summarizeSymptoms(
   symptoms: MetricLabel[],
   surveys: ScoredSurvey[],
@@ -101,17 +102,18 @@ export function summarizeSymptoms(
       return summarizeMeasure({ label, unit: null, values, fractionDigitCount: 1, maximum: MAXIMUM_SLIDER_VALUE });
     })
     .filter(({ row }) => row.valueCount > 0)
-    .sort((first, second) => Math.abs(second.change) - Math.abs(first.change));
+    .sort((first, second) => second.mean - first.mean);
   const comparableSummaries = summaries.filter((summary) => summary.isComparable);
   return {
     rows: summaries.map(({ row }) => row),
     largestChanges: comparableSummaries
       .filter(({ change }) => Math.abs(change) >= MINIMUM_LARGEST_CHANGE)
+      .sort((first, second) => Math.abs(second.change) - Math.abs(first.change))
       .slice(0, MAXIMUM_LARGEST_CHANGE_COUNT)
       .map(describeLargestChange),
     noChangeText:
       comparableSummaries.length > 0
-        ? `No symptom’s mean changed by ${MINIMUM_LARGEST_CHANGE} point or more.`
+        ? `No symptom’s mean differs by ${MINIMUM_LARGEST_CHANGE} point or more between these two periods.`
         : `Too few answers to compare: the first and last thirds each need ${MINIMUM_THIRD_ANSWER_COUNT}.`,
   };
 }

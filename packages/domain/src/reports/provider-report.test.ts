@@ -69,6 +69,18 @@ describe('symptoms', () => {
     ]);
   });
 
+  it('orders the table by mean, and the largest changes by size', () => {
+    const surveys = [0, 1, 2, 6, 7, 8].map((dayIndex) => ({
+      date: getDate(dayIndex),
+      scores: dayIndex < 3 ? { Fatigue: 7, Pain: 5 } : { Fatigue: 8, Pain: 1 },
+      answers: {},
+    }));
+    expect(buildReport({ surveys }).symptoms).toMatchObject({
+      rows: [{ label: 'Fatigue' }, { label: 'Pain' }],
+      largestChanges: [{ label: 'Pain' }, { label: 'Fatigue' }],
+    });
+  });
+
   it('does not highlight a change that rests on two answers', () => {
     const { symptoms } = buildFatigueReport([0, 0, null, 5, 5, 5, 9, 9, 9]);
     expect(symptoms).toMatchObject({ largestChanges: [], noChangeText: expect.stringContaining('Too few answers') });

@@ -29,7 +29,7 @@ export const PROVIDER_REPORT_TEXT = {
   title: 'Daymark symptom report',
   noEntries: 'No entries in this date range.',
   noEvents: 'No events logged.',
-  tasksCaption: `Mean of own first ${TASK_SAMPLE_SIZE} results against the latest ${TASK_SAMPLE_SIZE}.`,
+  tasksCaption: `Own first ${TASK_SAMPLE_SIZE} results against the latest ${TASK_SAMPLE_SIZE}.`,
   tasksNote: 'Higher is better, except peg times. Practice can raise scores.',
   disclaimer: 'Self-reported and not clinically validated.',
   taskDisclaimer: 'Phone tasks are not standard clinical tests.',

@@ -1,14 +1,9 @@
 import Phone from 'lucide-react-native/icons/phone';
-import { useState, type ReactElement } from 'react';
-import { usePlatform } from '../../platform/ports/platform-context';
-import { Button, Card, Divider, InlineError, Text } from '../../ui';
+import type { ReactElement } from 'react';
+import { Card, ContactButton, Divider, Text } from '../../ui';
 
 /** The same for every set of answers, so that it neither diagnoses nor reassures. */
 export function CareGuidance(): ReactElement {
-  const { links } = usePlatform();
-  const [callError, setCallError] = useState<string | null>(null);
-  const callEmergencyNumber = (): Promise<void> =>
-    links.openExternal('tel:911').catch(() => setCallError('This device can’t place the call. Dial 911 on any phone.'));
   return (
     <Card>
       <Text role="heading" variant="headline">
@@ -26,8 +21,12 @@ export function CareGuidance(): ReactElement {
         Call now for trouble breathing or swallowing, chest pain, sudden loss of sight, sudden weakness, a drooping
         face, slurred speech, confusion, or a serious fall.
       </Text>
-      <Button variant="secondary" icon={Phone} label="Call 911" onPress={callEmergencyNumber} />
-      <InlineError message={callError} />
+      <ContactButton
+        icon={Phone}
+        label="Call 911"
+        url="tel:911"
+        failureMessage="This device can’t place the call. Dial 911 on any phone."
+      />
     </Card>
   );
 }

@@ -12,12 +12,21 @@ import { useState, type ReactElement } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { useAccountStore, useToday } from '../../data';
-import { Button, DateField, InlineError, Note, Screen, Sheet, showToast, TextField } from '../../ui';
+import {
+  Button,
+  DateField,
+  InlineError,
+  Note,
+  Screen,
+  Sheet,
+  showToast,
+  TextField,
+  useDiscardConfirmation,
+} from '../../ui';
 import { EventKindPicker } from './event-kind-picker';
 import { EVENT_KIND_PRESENTATIONS } from './event-kinds';
 import { findEvent, SAVE_ERROR_TEXT, saveEvent } from './event-repository';
 import { SavedEventActions } from './saved-event-actions';
-import { useDiscardConfirmation } from '../../ui/screen/use-discard-confirmation';
 
 const eventFormSchema = z
   .object({

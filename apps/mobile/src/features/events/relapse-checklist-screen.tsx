@@ -7,12 +7,21 @@ import {
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useAccountStore, useIsCollectionPaused, useToday } from '../../data';
-import { Banner, Button, Card, InlineError, Screen, SegmentedControl, formatMonthDay, Text } from '../../ui';
+import {
+  Banner,
+  Button,
+  Card,
+  InlineError,
+  Screen,
+  SegmentedControl,
+  formatMonthDay,
+  Text,
+  useDiscardConfirmation,
+} from '../../ui';
 import { CareGuidance } from './care-guidance';
 import { findEvent, findRelapseOnDate, SAVE_ERROR_TEXT, saveEvent } from './event-repository';
 import { PausedBanner } from './paused-banner';
 import type { EventRoutes } from './routes';
-import { useDiscardConfirmation } from '../../ui/screen/use-discard-confirmation';
 
 const EMPTY_CHECKLIST: RelapseChecklist = {
   lastedOver24Hours: null,

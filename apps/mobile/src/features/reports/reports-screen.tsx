@@ -63,7 +63,7 @@ export function ReportsScreen(): ReactElement {
         <ListRow
           icon={NotebookPen}
           title="Event log"
-          subtitle="Medicines, falls, visits and questions"
+          subtitle="Medicines, falls and questions"
           onPress={() => navigation.navigate('EventLog')}
         />
       </ListGroup>

@@ -48,7 +48,7 @@ describe('weekly reports', () => {
 
     const rows = await screen.findAllByRole('button', { name: /^(January 4|Dec 28)/ });
     expect(rows.map((row) => row.props.accessibilityLabel)).toEqual([
-      'January 4–10, Severe: fatigue.',
+      'January 4–10, Severe: fatigue',
       'Dec 28 – Jan 3, Not enough entries this week',
     ]);
   });

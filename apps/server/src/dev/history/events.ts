@@ -4,9 +4,9 @@ import type { DemoDay, DemoRecord } from './demo-days';
 type DemoEvent = Pick<LoggedEvent, 'kind' | 'note'> & Partial<LoggedEvent>;
 
 const EVENTS_BY_DAY_INDEX: Record<number, DemoEvent> = {
-  6: { kind: 'clinicVisit', note: 'Routine neurology visit.' },
   31: { kind: 'infection', note: 'Sinus infection with a fever.' },
-  48: { kind: 'question', note: 'What can I do about fatigue on hot days?' },
+  62: { kind: 'clinicVisit', note: 'Six-month neurology visit.' },
+  101: { kind: 'question', note: 'What can I do about fatigue on hot days?' },
 };
 
 const EVENTS_BY_RELAPSE_DAY_INDEX: Record<number, DemoEvent> = {

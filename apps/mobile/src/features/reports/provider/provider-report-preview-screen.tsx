@@ -5,7 +5,7 @@ import { useCallback, useRef, useState, type ReactElement } from 'react';
 import type { View } from 'react-native';
 import { useAccountStore, useLocalQuery } from '../../../data';
 import { usePlatform } from '../../../platform/ports/platform-context';
-import { Button, Card, InlineError, Screen } from '../../../ui';
+import { Button, Card, InlineError, Screen, useTheme } from '../../../ui';
 import { ReportDocument } from './document/report-document';
 import { loadProviderReport, type ProviderReportOptions } from './load-provider-report';
 import { ReportImage } from './report-image';
@@ -14,6 +14,7 @@ import { shareProviderReport, type ReportFormat } from './share-provider-report'
 export function ProviderReportPreviewScreen({ route }: StaticScreenProps<ProviderReportOptions>): ReactElement {
   const options = route.params;
   const navigation = useNavigation();
+  const { isLargeText } = useTheme();
   const platform = usePlatform();
   const store = useAccountStore();
   const report = useLocalQuery(useCallback((queryStore) => loadProviderReport(queryStore, options), [options]));
@@ -33,34 +34,31 @@ export function ProviderReportPreviewScreen({ route }: StaticScreenProps<Provide
     setBusyFormat(null);
   }
 
+  const shareControls = (
+    <>
+      <InlineError message={shareError} />
+      <Button icon={Share} label="Share as PDF" isBusy={busyFormat === 'pdf'} onPress={() => shareReport('pdf')} />
+      <Button
+        variant="text"
+        icon={ImageIcon}
+        label="Share as image"
+        isBusy={busyFormat === 'png'}
+        onPress={() => shareReport('png')}
+      />
+    </>
+  );
+
+  // At large text sizes a footer scrolls with the content, which would put it many screens down.
   return (
     <>
       <ReportImage report={report} viewRef={imageRef} />
       <Screen
         title="Preview"
-        subtitle="The PDF shows the same content, laid out for paper."
+        subtitle="The PDF lays this out for paper."
         onBack={navigation.goBack}
-        action={
-          <Button
-            variant="inline"
-            icon={ImageIcon}
-            label="Share as image"
-            isBusy={busyFormat === 'png'}
-            onPress={() => shareReport('png')}
-          />
-        }
-        footer={
-          <>
-            <InlineError message={shareError} />
-            <Button
-              icon={Share}
-              label="Share as PDF"
-              isBusy={busyFormat === 'pdf'}
-              onPress={() => shareReport('pdf')}
-            />
-          </>
-        }
+        footer={!isLargeText && shareControls}
       >
+        {isLargeText && shareControls}
         <Card>
           <ReportDocument report={report} />
         </Card>

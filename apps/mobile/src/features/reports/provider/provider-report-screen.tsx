@@ -7,7 +7,19 @@ import MessageQuestion from 'lucide-react-native/icons/message-circle-question-m
 import type { ReactElement } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useAccountStore, useToday } from '../../../data';
-import { Button, Chip, DateField, ListGroup, ListRow, Note, Row, Screen, showToast, TextField } from '../../../ui';
+import {
+  Button,
+  Chip,
+  DateField,
+  ListGroup,
+  ListRow,
+  Note,
+  Row,
+  Screen,
+  SectionHeading,
+  showToast,
+  TextField,
+} from '../../../ui';
 import { useEvents } from '../../events';
 import { getDefaultReportName, REPORT_NAME } from './load-provider-report';
 import { createReportFormSchema, listRangePresets } from './report-form';
@@ -48,7 +60,7 @@ export function ProviderReportScreen(): ReactElement {
   return (
     <Screen
       title="Provider report"
-      subtitle="A summary that your clinician can read in a minute."
+      subtitle="A one-minute read for your clinician."
       onBack={navigation.goBack}
       footer={<Button label="Preview report" onPress={openPreview} />}
     >
@@ -70,6 +82,7 @@ export function ProviderReportScreen(): ReactElement {
           />
         )}
       />
+      <SectionHeading isSubtle title="Dates to cover" />
       <Row isWrapping gap="sm" role="radiogroup" aria-label="Dates to cover">
         {presets.map((preset) => (
           <Chip

@@ -1,10 +1,13 @@
 import type { WeeklyReportPayload } from '@daymark/contracts';
 import { getWeekRange, type LocalDate, type WeeklyReportItem } from '@daymark/domain';
 import { useNavigation } from '@react-navigation/native';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import ChartIncreasing from 'lucide-react-native/icons/chart-no-axes-column-increasing';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import Sun from 'lucide-react-native/icons/sun';
 import type { ReactElement } from 'react';
 import { useRecords, useToday } from '../../../data';
-import { Card, formatDateRange, ListRow } from '../../../ui';
+import { Card, formatDateRange, IconTile, ListRow } from '../../../ui';
 import { useSymptomLabel, type GetSymptomLabel } from '../symptom-labels';
 import { getLastCompletedWeekStart } from './generate-weekly-reports';
 
@@ -25,9 +28,19 @@ function describeReport({ status, items }: WeeklyReportPayload, getLabel: GetSym
     const labels = items
       .filter((item) => item.reason === reason)
       .map((item) => getLabel(item.symptomKey).toLowerCase());
-    return labels.length > 0 ? [`${title}: ${labels.join(', ')}.`] : [];
+    return labels.length > 0 ? [`${title}: ${labels.join(', ')}`] : [];
   };
-  return [...describeItems('Severe', 'severe'), ...describeItems('Changed', 'changed')].join(' ');
+  return [...describeItems('Severe', 'severe'), ...describeItems('Changed', 'changed')].join('. ');
+}
+
+function OutcomeIcon({ report: { status, items } }: { report: WeeklyReportPayload }): ReactElement {
+  if (status === 'insufficientData') return <IconTile icon={CircleDashed} tone="neutral" />;
+  if (items.length === 0) return <IconTile icon={Sun} tone="neutral" />;
+  return items[0]?.reason === 'severe' ? (
+    <IconTile icon={ChartIncreasing} tone="accent" />
+  ) : (
+    <IconTile icon={ArrowUpDown} />
+  );
 }
 
 type WeeklyReportRowProps = {
@@ -42,7 +55,7 @@ export function WeeklyReportRow({ report, today, getLabel, eyebrow }: WeeklyRepo
   return (
     <Card isFlush>
       <ListRow
-        icon={eyebrow ? CalendarDays : undefined}
+        leading={<OutcomeIcon report={report} />}
         eyebrow={eyebrow}
         title={formatWeek(report.weekStart, today)}
         subtitle={describeReport(report, getLabel)}

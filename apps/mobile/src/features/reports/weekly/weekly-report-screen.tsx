@@ -34,7 +34,7 @@ function NotEnoughEntries({ surveyCount }: { surveyCount: number }): ReactElemen
     <EmptyState
       illustration="emptyTrends"
       title={NOT_ENOUGH_ENTRIES_TEXT}
-      message={`A report needs surveys from any ${MINIMUM_WEEKLY_SURVEY_COUNT} days of a week. Every answer you give still counts in Trends.`}
+      message={`A report needs surveys from any ${MINIMUM_WEEKLY_SURVEY_COUNT} days of a week. Your answers still count in Trends.`}
       action={{
         label: 'See your trends',
         onPress: () => navigation.navigate('Tabs', { screen: 'Trends' }, { pop: true }),
