@@ -94,6 +94,18 @@ it('prints 365 days with a long name as one page, and its 40 events on a second'
   expect(listMissingTexts(pages[1], [LONG_NAME, ...events.map((event) => event.note)])).toEqual([]);
 });
 
+it('fits the most events and questions that stay on the first page, under a long name', async () => {
+  const events = buildEvents(6).map((event) => ({
+    ...event,
+    note: 'Numb left foot and a heavy leg all week, worse in the afternoon and at night',
+  }));
+  const questions = Array.from({ length: 6 }, () => buildQuestion('Could the new medicine be making me more tired?'));
+  const input = buildFullReportInput(90, { events: [...events, ...questions] });
+  input.participant.name = LONG_NAME;
+
+  expect(await printReport('full-page', input)).toHaveLength(1);
+});
+
 it('continues past the second page rather than cutting off long questions', async () => {
   const endings = Array.from({ length: 40 }, (_, index) => `end-${index}?`);
   const events = endings.map((ending) => buildQuestion(`${'word '.repeat(95)}${ending}`));

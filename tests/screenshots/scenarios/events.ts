@@ -15,6 +15,20 @@ async function openSavedRelapse(context: ScenarioContext) {
 export const scenarios: Scenario[] = [
   { route: 'EventLog', state: 'list', account: 'demo', run: openEventLog },
   { route: 'EventLog', state: 'empty', account: 'new', run: openEventLog },
+  {
+    route: 'EventLog',
+    state: 'paused',
+    account: 'demo',
+    preparePhone: ({ page }) =>
+      page.route('**/account', async (route) => {
+        const account = await (await route.fetch()).json();
+        await route.fulfill({ json: { ...account, reconsentStudyIds: ['main'] } });
+      }),
+    async run(context) {
+      await openEventLog(context);
+      await context.waitForText('New entries are paused');
+    },
+  },
   { route: 'EventEditor', state: 'kinds', account: 'new', run: ({ press }) => press(/^Log an event/) },
   { route: 'EventEditor', state: 'new', account: 'new', run: (context) => openNewEvent(context, 'Medicine started') },
   {

@@ -107,7 +107,8 @@ export function summarizeSymptoms(
   return {
     rows: summaries.map(({ row }) => row),
     largestChanges: comparableSummaries
-      .filter(({ change }) => Math.abs(change) >= MINIMUM_LARGEST_CHANGE)
+      // The rounded change is compared, so that this section agrees with a "+1.0" in the table.
+      .filter(({ change }) => Math.round(Math.abs(change) * 10) / 10 >= MINIMUM_LARGEST_CHANGE)
       .sort((first, second) => Math.abs(second.change) - Math.abs(first.change))
       .slice(0, MAXIMUM_LARGEST_CHANGE_COUNT)
       .map(describeLargestChange),

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useIsCollectionPaused } from '../../data';
-import { Button, Card, EmptyState, formatLongDate, Illustration, ListRow, ListScreen } from '../../ui';
+import { Button, Card, EmptyState, formatLongDate, ListRow, ListScreen } from '../../ui';
 import { EVENT_KIND_PRESENTATIONS } from './event-kinds';
 import { useEvents } from './event-repository';
 import { PausedBanner } from './paused-banner';
@@ -43,13 +43,11 @@ export function EventLogScreen(): ReactElement {
     >
       {isPaused && <PausedBanner />}
       {events.length === 0 && (
-        <>
-          <Illustration name="consent" isRounded />
-          <EmptyState
-            title="No events yet"
-            message="Note a new medicine, a fall or a question as it comes up, so you don’t have to remember it at your next visit."
-          />
-        </>
+        <EmptyState
+          illustration="consent"
+          title="No events yet"
+          message="Note a new medicine, a fall or a question as it comes up, so you don’t have to remember it at your next visit."
+        />
       )}
     </ListScreen>
   );
