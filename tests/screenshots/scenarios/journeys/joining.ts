@@ -39,12 +39,12 @@ export async function drawSignature({ page }: ScenarioContext) {
   const pad = page.getByRole('img', { name: /Signature box/ });
   await pad.scrollIntoViewIfNeeded();
   const { x, y } = (await pad.boundingBox())!;
-  await page.mouse.move(x + 30, y + 135);
+  await page.mouse.move(x + 30, y + 120);
   await page.mouse.down();
   for (let step = 1; step <= 70; step += 1) {
     const loopHeight = step < 14 || (step > 42 && step < 56) ? 46 : 18;
     const angle = (step / 14) * 2 * Math.PI;
-    await page.mouse.move(x + 30 + step * 3.2 + 16 * Math.sin(angle), y + 135 - loopHeight * (1 - Math.cos(angle)));
+    await page.mouse.move(x + 30 + step * 3.2 + 16 * Math.sin(angle), y + 120 - loopHeight * (1 - Math.cos(angle)));
   }
   await page.mouse.up();
 }

@@ -53,10 +53,11 @@ export function CodeEntryScreen(): ReactElement {
       <Stack gap="xxl">
         <Stack>
           <Text color="textSecondary">
-            We sent a message to <Text variant="bodyStrong">{challenge.email}</Text>. Its code works for 10 minutes.
+            Enter the code from our email to <Text variant="bodyStrong">{challenge.email}</Text>.
           </Text>
           <CodeField
             {...codeProps}
+            hint="A code works for 10 minutes."
             returnKeyType={isReset ? 'next' : 'done'}
             onSubmitEditing={isReset ? () => form.setFocus('newPassword') : submitOnReturn}
           />

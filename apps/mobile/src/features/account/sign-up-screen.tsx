@@ -23,7 +23,7 @@ export function SignUpScreen(): ReactElement {
     <CredentialsForm
       header={<Tag tone="success" icon={CircleCheck} label="Consent signed" />}
       title="Create your account"
-      subtitle="It keeps your entries safe if you change phones. We’ll email a code to check the address."
+      subtitle="We’ll email you a code to confirm it’s you. An account keeps your entries safe."
       initialEmail={values.get(SIGN_UP_CHALLENGE)?.email}
       passwordOption={{ schema: newPasswordSchema, isNew: true, submitLabel: 'Create account' }}
       onSubmit={requestCode}

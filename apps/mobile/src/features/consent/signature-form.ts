@@ -5,7 +5,7 @@ import { z } from 'zod';
 function describeUnsupportedCharacters(text: string): string | undefined {
   const characters = findUnsupportedNameCharacters(text);
   if (characters.length === 0) return undefined;
-  return `We can’t print ${characters.join(' ')} on your signed copy. Please write your name as it is spelled in English, or in Latin letters.`;
+  return `We can’t print ${characters.join(' ')} on your signed copy. Please write your name in Latin letters (A to Z).`;
 }
 
 function addIssue(context: z.RefinementCtx, message: string | undefined): void {

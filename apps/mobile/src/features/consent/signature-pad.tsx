@@ -1,7 +1,7 @@
 import { MAXIMUM_SIGNATURE_STROKE_COUNT, MAXIMUM_STROKE_POINT_COUNT } from '@daymark/contracts';
 import type { SignatureStroke } from '@daymark/domain';
 import { line } from 'd3-shape';
-import { useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
@@ -9,7 +9,7 @@ import { createStyleHook, RADII, SPACING, Text, useTheme } from '../../ui';
 
 type SignaturePadProps = { strokes: SignatureStroke[]; isInvalid: boolean; onStroke(stroke: SignatureStroke): void };
 
-const PAD_HEIGHT = 200;
+const PAD_HEIGHT = 180;
 const INK_WIDTH = 2.5;
 const buildPath = line();
 
@@ -18,27 +18,39 @@ function clampCoordinate(value: number, maximum: number): number {
   return Math.round(Math.min(Math.max(value, 0), maximum) * 10) / 10;
 }
 
+type StrokeRecorder = { addPoint(point: SignatureStroke[number]): SignatureStroke; finish(): SignatureStroke };
+
+/** Collects points outside of React's state, because a stroke can end before its last points have rendered. */
+function createStrokeRecorder(): StrokeRecorder {
+  let points: SignatureStroke = [];
+  return {
+    addPoint(point) {
+      if (points.length < MAXIMUM_STROKE_POINT_COUNT) points = [...points, point];
+      return points;
+    },
+    finish() {
+      const stroke = points;
+      points = [];
+      return stroke;
+    },
+  };
+}
+
 export function SignaturePad({ strokes, isInvalid, onStroke }: SignaturePadProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const [width, setWidth] = useState(Infinity);
   const [activeStroke, setActiveStroke] = useState<SignatureStroke>([]);
-  // Several touch events can arrive between two renders.
-  const activeStrokeRef = useRef<SignatureStroke>([]);
-
-  function replaceActiveStroke(stroke: SignatureStroke): void {
-    activeStrokeRef.current = stroke;
-    setActiveStroke(stroke);
-  }
+  const [recorder] = useState(createStrokeRecorder);
 
   function addPoint({ x, y }: { x: number; y: number }): void {
-    if (activeStrokeRef.current.length === MAXIMUM_STROKE_POINT_COUNT) return;
-    replaceActiveStroke([...activeStrokeRef.current, [clampCoordinate(x, width), clampCoordinate(y, PAD_HEIGHT)]]);
+    setActiveStroke(recorder.addPoint([clampCoordinate(x, width), clampCoordinate(y, PAD_HEIGHT)]));
   }
 
   function finishStroke(): void {
-    if (activeStrokeRef.current.length > 0) onStroke(activeStrokeRef.current);
-    replaceActiveStroke([]);
+    const stroke = recorder.finish();
+    if (stroke.length > 0) onStroke(stroke);
+    setActiveStroke([]);
   }
 
   // A native gesture that activates on contact keeps the scroll view from taking vertical strokes.

@@ -1,7 +1,8 @@
 import { MAXIMUM_SIGNED_NAME_LENGTH, type ConsentDocument } from '@daymark/contracts';
 import FileText from 'lucide-react-native/icons/file-text';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Controller, useFormState, useWatch, type Control } from 'react-hook-form';
+import type { ScrollView } from 'react-native';
 import { useToday } from '../../data';
 import { Button, formatLongDate, InlineError, Row, Screen, Sheet, Text, TextField } from '../../ui';
 import { ConsentDocumentText } from './consent-document-text';
@@ -23,9 +24,18 @@ export function SignaturePage({ document, title, control, notice, ...handlers }:
   const today = useToday();
   const [isDocumentOpen, setIsDocumentOpen] = useState(false);
   const signedName = useWatch({ control, name: 'signedName' });
-  const { errors, isSubmitting } = useFormState({ control });
+  const { errors, isSubmitting, submitCount } = useFormState({ control });
+  const scrollRef = useRef<ScrollView>(null);
+  const isOnlySignatureInvalid = Boolean(errors.signature) && !errors.signedName;
+
+  // An invalid name takes the focus; the signature has no input to focus, and may be below the fold.
+  useEffect(() => {
+    if (isOnlySignatureInvalid) scrollRef.current?.scrollToEnd({ animated: false });
+  }, [isOnlySignatureInvalid, submitCount]);
+
   return (
     <Screen
+      scrollRef={scrollRef}
       title={title}
       subtitle="We will email you a signed copy."
       header={notice}

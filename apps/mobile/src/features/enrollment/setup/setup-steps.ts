@@ -5,7 +5,7 @@ import type { EnrollmentRoutes } from '../routes';
 import { NotificationPermissionStep } from './notification-permission-step';
 import { ProfileStep } from './profile-step';
 
-export type SetupStep = {
+type SetupStep = {
   routeName: keyof EnrollmentRoutes;
   /** A whole screen, which calls `onDone` when the step is finished or skipped. */
   Component: ComponentType<{ onDone(): void }>;
@@ -14,7 +14,7 @@ export type SetupStep = {
 };
 
 /** The steps between the consent and Home, in order. */
-const SETUP_STEPS: SetupStep[] = [
+export const SETUP_STEPS: SetupStep[] = [
   { routeName: 'ProfileSetup', Component: ProfileStep, isSatisfied: (store) => getProfile(store).hasMs !== undefined },
   { routeName: 'HealthPermission', Component: HealthPermissionStep },
   { routeName: 'NotificationPermission', Component: NotificationPermissionStep },
