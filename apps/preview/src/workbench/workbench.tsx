@@ -21,7 +21,7 @@ export function Workbench(): ReactElement {
   const phone = frame?.contentWindow?.phone;
   return (
     <main className="workbench">
-      <div className="phone-frame" style={{ zoom: scale }}>
+      <div className="phone-frame" style={{ transform: `scale(${scale})` }}>
         <iframe ref={setFrame} title="Phone" src="?phone" style={size} />
         {phone?.lifecycle.getState() === 'background' && (
           <button className="background-cover" onClick={() => phone.lifecycle.setState('active')}>

@@ -9,9 +9,9 @@ import { useWelcomeNotice } from './use-welcome-notice';
 
 const LOGO_SIZE = 32;
 /** The picture takes the height that the text and the buttons leave. Cropped below its minimum, it would lose its sky. */
-const CONTENT_HEIGHT = 515;
+const CONTENT_HEIGHT = 500;
 const MINIMUM_PICTURE_HEIGHT = 290;
-const COMPACT_HERO = { name: 'homeBanner', height: 130 } as const;
+const COMPACT_HERO = { name: 'homeBanner', height: 170 } as const;
 
 function Fact({ icon, text }: { icon: LucideIcon; text: string }): ReactElement {
   return (

@@ -50,7 +50,7 @@ export function ProfileFields(fieldProps: Pick<ProfileForm, 'control' | 'scrollR
                   label="Year of diagnosis"
                   isLabelHidden
                   placeholder="YYYY"
-                  hint="Enter the year, or leave it empty if you don’t remember."
+                  hint="Leave it empty if you don’t remember."
                   value={field.value}
                   error={fieldState.error?.message}
                   inputMode="numeric"

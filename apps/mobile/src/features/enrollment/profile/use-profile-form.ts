@@ -30,6 +30,9 @@ export type ProfileForm = {
 
 const EARLIEST_DATE = '1900-01-01';
 
+/** In screen order. The form's own order is that of mounting, in which the diagnosis fields can be last. */
+const FIELD_NAMES = ['hasMs', 'diagnosisYear', 'msType', 'sex', 'dominantHand'] as const;
+
 export function useProfileForm(): ProfileForm {
   const store = useAccountStore();
   const scrollRef = useRef<ScrollView>(null);
@@ -40,7 +43,13 @@ export function useProfileForm(): ProfileForm {
   const form = useForm({
     resolver: zodResolver(createProfileFormSchema(years)),
     defaultValues: toProfileFormValues(getProfile(store)),
+    shouldFocusError: false,
   });
+
+  function focusFirstError(errors: FieldErrors<ProfileFormValues>): void {
+    const name = FIELD_NAMES.find((fieldName) => errors[fieldName]);
+    if (name) form.setFocus(name);
+  }
 
   function saveAnswers(answers: ProfileAnswers, onSaved: () => void): void {
     try {
@@ -56,6 +65,6 @@ export function useProfileForm(): ProfileForm {
     control: form.control,
     errors: form.formState.errors,
     isDirty: form.formState.isDirty,
-    submit: (onSaved) => form.handleSubmit((answers) => saveAnswers(answers, onSaved))(),
+    submit: (onSaved) => form.handleSubmit((answers) => saveAnswers(answers, onSaved), focusFirstError)(),
   };
 }
