@@ -34,6 +34,16 @@ const introductionScenarios = [
   defineScenario('unconfirmed safe place', (context) => startTask(context, 'walk')),
   defineScenario('walking aid', askWalkingAid),
   defineScenario('hand', (context) => startTask(context, 'tapping'), 'demo'),
+  defineScenario('dominant hand', (context) => startTask(context, 'peg')),
+  defineScenario(
+    'leaving between hands',
+    async (context) => {
+      await startTask(context, 'tapping');
+      await completeTappingHand(context, 2);
+      await context.press('Close');
+    },
+    'demo',
+  ),
   defineScenario('decline reason', async (context) => {
     await openTask(context, 'walk');
     await context.press('I can’t do this today');

@@ -68,7 +68,7 @@ export function getTaskDailyValues(results: readonly TaskOutcome[], metric: Task
   );
 }
 
-const USUAL_RESULT_COUNT = { minimum: 3, maximum: 5 };
+export const USUAL_RESULT_COUNT = { minimum: 3, maximum: 5 };
 
 export type TaskBaseline = { values: DailyValue[]; usualRange: { minimum: number; maximum: number } | null };
 

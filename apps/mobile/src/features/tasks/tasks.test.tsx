@@ -1,8 +1,12 @@
 import { buildTaskResult } from '@daymark/contracts/src/testing/build-task-result';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { CALCULATION_LAYOUT, CALCULATION_PROTOCOL } from '@daymark/domain';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { saveRecord } from '../../data';
-import { renderParticipantApp } from '../../testing';
+import { PlatformContext } from '../../platform/ports/platform-context';
+import { createTestPlatform, renderParticipantApp } from '../../testing';
+import { TapBoard } from './run/tap-board';
 import { listTaskResults } from './session/task-attempt';
+import { startTaskRunner } from './session/task-runner';
 import {
   completeTappingHand,
   completeWalk,
@@ -112,7 +116,7 @@ describe('before a task', () => {
     await app.press('Left hand');
     await app.press('Continue');
 
-    expect(hasText('Start with your left hand')).toBe(true);
+    expect(hasText('First, your left hand')).toBe(true);
   });
 
   test('cannot be started while a new consent is required', async () => {
@@ -205,6 +209,22 @@ describe('walking', () => {
     expect(listTaskResults(app.store)).toMatchObject([{ valid: false, invalidReason }]);
     expect(hasText(title)).toBe(true);
   });
+});
+
+test('a touch renders only its own target', async () => {
+  const platform = await createTestPlatform();
+  const runner = startTaskRunner(CALCULATION_PROTOCOL, { seed: 1, isPractice: false }, platform.clock);
+  const Target = jest.fn((_props) => <></>);
+  render(
+    <PlatformContext value={platform}>
+      <TapBoard runner={runner} layout={CALCULATION_LAYOUT} getTargetLabel={String} Target={Target} />
+    </PlatformContext>,
+  );
+  Target.mockClear();
+
+  createFinger({ platform }, '9').touchDown();
+
+  expect(Target.mock.calls.map(([{ target }]) => target)).toEqual([9]);
 });
 
 test('a result that could not be saved is kept until it is saved', async () => {

@@ -48,7 +48,13 @@ type InvalidSummaryProps = { reason: InvalidReason; scores: TaskResult['scores']
 
 export function InvalidSummary({ reason, scores: { stepCount = 0 } }: InvalidSummaryProps): ReactElement {
   const { title, message, tip } = EXPLANATIONS[reason];
-  const picture = <Illustration name={reason === 'declined' ? 'surveyDone' : 'taskRetry'} width={ILLUSTRATION_WIDTH} />;
+  const picture = (
+    <Illustration
+      name={reason === 'declined' ? 'surveyDone' : 'taskRetry'}
+      width={ILLUSTRATION_WIDTH}
+      isRounded={reason === 'declined'}
+    />
+  );
   return (
     <>
       <CenteredMessage picture={picture} title={title} message={message} />

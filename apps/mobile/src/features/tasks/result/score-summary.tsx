@@ -1,9 +1,9 @@
 import type { TaskResult } from '@daymark/contracts';
-import { getTaskBaseline, TASK_METRICS, type TaskMetric } from '@daymark/domain';
+import { getTaskBaseline, TASK_METRICS, USUAL_RESULT_COUNT, type TaskMetric } from '@daymark/domain';
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLocalQuery } from '../../../data';
-import { Card, Divider, Note, Row, SPACING, Stack, Text } from '../../../ui';
+import { Card, Divider, Note, Row, SegmentedProgress, SPACING, Stack, Text } from '../../../ui';
 import { listTaskResults } from '../session/task-attempt';
 import { HAND_LABELS } from '../task-content';
 import { ScoreChart } from './score-chart';
@@ -54,11 +54,25 @@ function MetricScore({ metric, result, earlierResults }: MetricScoreProps): Reac
   );
 }
 
+function BaselineProgress({ resultDayCount }: { resultDayCount: number }): ReactElement {
+  const total = USUAL_RESULT_COUNT.minimum;
+  return (
+    <Card>
+      <Text variant="label">Learning what’s usual for you</Text>
+      <SegmentedProgress accessibilityLabel="Days with a result" value={resultDayCount} total={total} />
+      <Text color="textSecondary">
+        {`${resultDayCount} of ${total} days done. After that, each result appears beside your own usual range.`}
+      </Text>
+    </Card>
+  );
+}
+
 export function ScoreSummary({ result }: { result: TaskResult }): ReactElement {
   const earlierResults = useLocalQuery(listTaskResults).filter(
     ({ taskType, valid, startedAt }) => taskType === result.taskType && valid && startedAt < result.startedAt,
   );
   const metrics = TASK_METRICS.filter(({ taskType }) => taskType === result.taskType);
+  const resultDayCount = new Set([...earlierResults, result].map(({ date }) => date)).size;
   return (
     <>
       <Card isFlush>
@@ -69,6 +83,7 @@ export function ScoreSummary({ result }: { result: TaskResult }): ReactElement {
           </Fragment>
         ))}
       </Card>
+      {resultDayCount <= USUAL_RESULT_COUNT.minimum && <BaselineProgress resultDayCount={resultDayCount} />}
       {earlierResults.some(({ date }) => date === result.date) && (
         <Note>Trends shows your first result of each day.</Note>
       )}

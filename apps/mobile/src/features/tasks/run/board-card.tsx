@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { createStyleHook, RADII, SPACING } from '../../../ui';
 
-const MAXIMUM_WIDTH = 358;
+const MAXIMUM_WIDTH = 350;
 
 type BoardCardProps = { boardHeight: number; isFlush?: boolean; children: ReactNode };
 

@@ -11,12 +11,14 @@ import { ProgressBar } from './progress-bar';
 import { TapBoard, type TargetProps } from './tap-board';
 import { useRunState, type RunProps } from './use-run-state';
 
+const ANSWER_TEXT_SCALE = 0.6;
+
 function AnswerButton({ runner, target, isPressed }: TargetProps<CalculationState>): ReactElement {
   const styles = useStyles();
   const isSelected = useRunState(runner, (state) => getCalculationItem(state).response?.answer === target) || isPressed;
   return (
     <View style={[styles.answer, isSelected && styles.selectedAnswer]}>
-      <Text variant="headline" color={isSelected ? 'onPrimary' : 'primary'} maximumScale={1}>
+      <Text variant="result" color={isSelected ? 'onPrimary' : 'primary'} maximumScale={ANSWER_TEXT_SCALE}>
         {target}
       </Text>
     </View>

@@ -16,6 +16,12 @@ type PegProps = RunProps<PegState> & {
   heldPegIndex: SharedValue<number | null>;
 };
 
+/** Gesture events have no timestamp, and the UI thread cannot call the Clock port. */
+function getUiThreadTimeMs(): number {
+  'worklet';
+  return performance.now();
+}
+
 /** Follows the finger on the UI thread, and hands its path to `runner` when it is released. */
 export function Peg({ runner, pegIndex, heldPegIndex }: PegProps): ReactElement {
   const { colors } = useTheme();
@@ -39,7 +45,6 @@ export function Peg({ runner, pegIndex, heldPegIndex }: PegProps): ReactElement 
     y.set(withTiming(center.y, { duration: DURATIONS_MS.short }));
   }
 
-  // Gesture events have no timestamp, so each point takes the UI thread's monotonic time.
   const drag = Gesture.Pan()
     .withTestId(`peg-${pegIndex}`)
     .enabled(isMovable)
@@ -47,7 +52,7 @@ export function Peg({ runner, pegIndex, heldPegIndex }: PegProps): ReactElement 
     .onBegin(() => {
       if (heldPegIndex.get() !== null) return;
       heldPegIndex.set(pegIndex);
-      path.set([[performance.now(), centerX, centerY]]);
+      path.set([[getUiThreadTimeMs(), centerX, centerY]]);
     })
     .onUpdate(({ translationX, translationY }) => {
       if (heldPegIndex.get() !== pegIndex) return;
@@ -55,13 +60,13 @@ export function Peg({ runner, pegIndex, heldPegIndex }: PegProps): ReactElement 
       const nextY = Math.min(BOARD_HEIGHT, Math.max(0, centerY + translationY));
       x.set(nextX);
       y.set(nextY);
-      path.set([...path.get(), [performance.now(), nextX, nextY]]);
+      path.set([...path.get(), [getUiThreadTimeMs(), nextX, nextY]]);
     })
     .onFinalize(() => {
       if (heldPegIndex.get() !== pegIndex) return;
       heldPegIndex.set(null);
       // A touch that never moved the peg is not a drop.
-      if (path.get().length > 1) scheduleOnRN(releasePeg, path.get(), performance.now());
+      if (path.get().length > 1) scheduleOnRN(releasePeg, path.get(), getUiThreadTimeMs());
     });
 
   const position = useAnimatedStyle(() => ({

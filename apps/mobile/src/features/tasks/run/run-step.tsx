@@ -29,7 +29,9 @@ const RUN_COMPONENTS = {
 
 function getSubtitle(taskType: TaskType, { isPractice, handTurn }: RunContext): string {
   if (isPractice) return 'Practice, not scored';
-  return handTurn ? `${HAND_LABELS[handTurn.hand]}, ${handTurn.isFirst ? 1 : 2} of 2` : TASK_CONTENT[taskType].topic;
+  return handTurn
+    ? `${HAND_LABELS[handTurn.hand]}, ${handTurn.isFirst ? 1 : 2} of 2`
+    : `About ${TASK_CONTENT[taskType].minuteCount} min`;
 }
 
 function Countdown({ taskType, remainingSec }: { taskType: TaskType; remainingSec: number }): ReactElement {

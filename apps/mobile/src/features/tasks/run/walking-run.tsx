@@ -5,7 +5,7 @@ import { Illustration, SPACING, Text } from '../../../ui';
 import { CenteredMessage } from '../centered-message';
 import { useRunState, type RunProps } from './use-run-state';
 
-const ILLUSTRATION_HEIGHT = 180;
+const ILLUSTRATION_HEIGHT = 200;
 
 function ElapsedTime({ runner }: RunProps<WalkingState>): ReactElement {
   const elapsedSec = useRunState(runner, ({ nowMs }) => Math.round(nowMs / 1000));

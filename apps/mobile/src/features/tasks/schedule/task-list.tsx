@@ -2,10 +2,13 @@ import { TASK_NAMES, type TaskScheduleEntry } from '@daymark/domain';
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import type { ComponentProps, ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { formatShortDate, Illustration, ListGroup, ListRow, SectionHeading, Tag } from '../../../ui';
 import { TASK_CONTENT } from '../task-content';
 
 const ICON_WIDTH = 52;
+/** On a narrower screen a tag would squeeze the text, so the status goes above the title. */
+const MINIMUM_WIDTH_FOR_TAG = 375;
 
 function describeHistory({ status, lastCompletedDate, dueDate }: TaskScheduleEntry): string {
   if (status === 'done') return 'Last done today';
@@ -25,6 +28,7 @@ function TaskRow({ entry }: { entry: TaskScheduleEntry }): ReactElement {
   const { taskType } = entry;
   const { icon, topic, minuteCount } = TASK_CONTENT[taskType];
   const tag = getStatusTag(entry);
+  const hasRoomForTag = useWindowDimensions().width >= MINIMUM_WIDTH_FOR_TAG;
   const lines = [`${topic}, ${minuteCount} min`, describeHistory(entry)];
   return (
     <ListRow
@@ -32,7 +36,8 @@ function TaskRow({ entry }: { entry: TaskScheduleEntry }): ReactElement {
       subtitle={lines.join('\n')}
       accessibilityLabel={[TASK_NAMES[taskType], tag?.label, ...lines].filter(Boolean).join(', ')}
       leading={<Illustration name={icon} width={ICON_WIDTH} />}
-      trailing={tag && <Tag {...tag} />}
+      eyebrow={hasRoomForTag ? undefined : tag?.label}
+      trailing={hasRoomForTag && tag && <Tag {...tag} />}
       onPress={() => navigation.navigate('Task', { taskType })}
     />
   );

@@ -31,7 +31,7 @@ export function HandStep({ taskType, session, handTurn: { hand, isFirst } }: Han
       }
     >
       <CenteredMessage
-        title={isFirst ? `Start with your ${hand} hand` : `Now your ${hand} hand`}
+        title={isFirst ? `First, your ${hand} hand` : `Now your ${hand} hand`}
         message={
           isFirst ? 'Lay the phone flat and get comfortable.' : 'Rest for as long as you like, but keep the app open.'
         }

@@ -3,13 +3,12 @@ import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactElement } from 'react';
-import type { Text as NativeText } from 'react-native';
+import { StyleSheet, useWindowDimensions, type Text as NativeText } from 'react-native';
 import { saveProfile, useAccountStore, useIsCollectionPaused, useProfile, type AccountStore } from '../../../data';
 import {
   Banner,
   Button,
   ChoiceRow,
-  formatCount,
   Illustration,
   InlineError,
   Note,
@@ -27,7 +26,9 @@ import { DeclineButton } from './decline-button';
 import { InstructionList } from './instruction-list';
 import { QuestionSheet } from './question-sheet';
 
-const ILLUSTRATION_HEIGHT = 200;
+const ILLUSTRATION_SIZE = { height: 200 };
+const SHORT_SCREEN_ILLUSTRATION_SIZE = { width: 196, height: 112 };
+const SHORT_SCREEN_HEIGHT = 760;
 
 type InstructionsStepProps = { taskType: TaskType; session: TaskSession; hasPracticed: boolean };
 
@@ -49,6 +50,8 @@ export function InstructionsStep({ taskType, session, hasPracticed }: Instructio
   const [hasTriedToStart, setHasTriedToStart] = useState(false);
   const [question, setQuestion] = useState<'dominantHand' | 'walkingAid' | null>(null);
   const { illustration, minuteCount, instructions } = TASK_CONTENT[taskType];
+  const illustrationSize =
+    useWindowDimensions().height < SHORT_SCREEN_HEIGHT ? SHORT_SCREEN_ILLUSTRATION_SIZE : ILLUSTRATION_SIZE;
   const isWalk = taskType === 'walk';
   const needsSafePlace = isWalk && !isSafe;
 
@@ -94,12 +97,14 @@ export function InstructionsStep({ taskType, session, hasPracticed }: Instructio
       {hasPracticed && (
         <Banner icon={CircleCheck} title="Practice finished" message="It wasn’t scored. Start when you’re ready." />
       )}
-      {!isPaused && !hasPracticed && <Illustration name={illustration} height={ILLUSTRATION_HEIGHT} isRounded />}
+      {!isPaused && !hasPracticed && (
+        <Illustration name={illustration} {...illustrationSize} style={styles.illustration} isRounded />
+      )}
       <Row justify="space-between" gap="xs" isWrapping>
         <Text ref={titleRef} variant="title2">
           {TASK_NAMES[taskType]}
         </Text>
-        <Tag icon={Clock} label={formatCount(minuteCount, 'minute')} />
+        <Tag icon={Clock} label={`${minuteCount} min`} />
       </Row>
       <InstructionList instructions={instructions} />
       <Note>Scores tend to improve with practice. This is not a clinical test.</Note>
@@ -130,3 +135,5 @@ export function InstructionsStep({ taskType, session, hasPracticed }: Instructio
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ illustration: { alignSelf: 'center' } });

@@ -43,7 +43,7 @@ export async function declineWithReason(app: RenderedApp, buttonName = 'I can’
 }
 
 /** Returns a finger for the target with `label`. The board receives its events, as it does on a phone. */
-export function createFinger(app: RenderedApp, label: string) {
+export function createFinger(app: Pick<RenderedApp, 'platform'>, label: string) {
   const target = screen.getByRole('button', { name: label });
   const { left, top, width, height } = StyleSheet.flatten(target.props.style);
   const [locationX, locationY] = [left + width / 2, top + height / 2];
