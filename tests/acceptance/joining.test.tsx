@@ -106,6 +106,16 @@ describe('consent', () => {
     expect(screen.queryByLabelText('Full name')).toBeNull();
   });
 
+  test('Back on the first section returns to the eligibility answers', async () => {
+    const journey = await startJourney(server);
+    await openConsent(journey);
+    await findHeading('Key information');
+
+    await journey.app.press('Back');
+
+    expect(await screen.findByLabelText('Year of birth')).toHaveDisplayValue('1984');
+  });
+
   test('undoing the only stroke leaves a blank signature, which is refused', async () => {
     const journey = await startJourney(server);
     await openConsent(journey);
@@ -190,6 +200,28 @@ describe('consent', () => {
 
     expect(await findHeading('A little about you')).toBeVisible();
     await waitFor(async () => expect(await listConsents(journey)).toHaveLength(1));
+  });
+});
+
+describe('an amendment published between signing and sign-up', () => {
+  let amendedServer: StudyServer;
+  beforeAll(async () => {
+    amendedServer = await startStudyServer();
+  });
+  afterAll(() => amendedServer.stop());
+
+  test('reopens the consent at its first section', async () => {
+    const journey = await startJourney(amendedServer);
+    await openConsent(journey);
+    await completeConsent(journey.app);
+    const amendment = { ...consent, version: '2', requiresReconsent: true, changeSummary: 'We added a task.' };
+    await serverModule.publishContentFiles(amendedServer, { 'consents/main/2.json': amendment });
+
+    await signUpWithCode(journey);
+
+    expect(await findHeading('Key information')).toBeVisible();
+    expect(screen.getByText(/consent form has changed/)).toBeVisible();
+    expect(screen.getByRole('checkbox', { name: 'I understand' })).not.toBeChecked();
   });
 });
 
