@@ -35,6 +35,6 @@ it('loads the last page of a long list', async () => {
   await app.type('Search the library', 'side effects');
   await app.advanceClock(TYPING_PAUSE_MS);
   await app.press('Show more');
-  await waitFor(() => expect(screen.queryByRole('button', { name: 'Show more' })).toBeNull());
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Show more' })).not.toBeOnTheScreen());
   expect(app.platform.network.requests.filter((request) => request === 'GET /library')).toHaveLength(2);
 });
