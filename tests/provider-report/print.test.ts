@@ -107,7 +107,7 @@ it('fits the most events and questions that stay on the first page, under a long
 });
 
 it('continues past the second page rather than cutting off long questions', async () => {
-  const endings = Array.from({ length: 40 }, (_, index) => `end-${index}?`);
+  const endings = Array.from({ length: 40 }, (_, index) => `end${index}?`);
   const events = endings.map((ending) => buildQuestion(`${'word '.repeat(95)}${ending}`));
 
   const pages = await printReport('long-questions', buildFullReportInput(90, { events }));
