@@ -1,4 +1,6 @@
-import { createBatcher } from './batcher';
+import { createBatcher, STALL_TIMEOUT_MS } from './batcher';
+
+afterEach(() => jest.useRealTimers());
 
 function createRecordingBatcher(options = {}) {
   const batches = [];
@@ -36,4 +38,16 @@ test('a failed batch rejects its own calls and not later ones', async () => {
   const runBatch = jest.fn().mockRejectedValueOnce(new Error('connection lost')).mockResolvedValue([4]);
   const { double } = createRecordingBatcher({ maximumBatchSize: 1, runBatch });
   expect(await Promise.allSettled([1, 2].map(double))).toMatchObject([{ status: 'rejected' }, { value: 4 }]);
+});
+
+test('a stalled batch stops blocking later calls after STALL_TIMEOUT_MS', async () => {
+  jest.useFakeTimers();
+  const runBatch = jest
+    .fn()
+    .mockReturnValueOnce(new Promise(() => {}))
+    .mockResolvedValue([4]);
+  const { double } = createRecordingBatcher({ maximumBatchSize: 1, runBatch });
+  const [, secondCall] = [1, 2].map(double);
+  await jest.advanceTimersByTimeAsync(STALL_TIMEOUT_MS + 1);
+  expect(await secondCall).toBe(4);
 });

@@ -1,3 +1,6 @@
+/** A batch that runs longer stops counting against the concurrency, so that one stalled connection blocks no others. */
+export const STALL_TIMEOUT_MS = 1000;
+
 type BatcherOptions<Input, Output> = {
   /** Returns one output per input, in order. If it throws, every call in the batch fails. */
   runBatch(inputs: Input[]): Promise<Output[]>;
@@ -18,7 +21,7 @@ export function createBatcher<Input, Output>(
 ): (input: Input) => Promise<Output> {
   const waitingCalls = new Set<Call<Input, Output>>();
   const runningKeys = new Set<unknown>();
-  let runningBatchCount = 0;
+  const countedBatches = new Set<Call<Input, Output>[]>();
 
   function takeBatch(): Call<Input, Output>[] {
     const batch: Call<Input, Output>[] = [];
@@ -31,10 +34,16 @@ export function createBatcher<Input, Output>(
     return batch;
   }
 
+  function releaseBatch(batch: Call<Input, Output>[]): void {
+    countedBatches.delete(batch);
+    setImmediate(runNextBatch);
+  }
+
   async function runNextBatch(): Promise<void> {
-    const batch = runningBatchCount < options.maximumConcurrency ? takeBatch() : [];
+    const batch = countedBatches.size < options.maximumConcurrency ? takeBatch() : [];
     if (batch.length === 0) return;
-    runningBatchCount += 1;
+    countedBatches.add(batch);
+    const stallTimer = setTimeout(releaseBatch, STALL_TIMEOUT_MS, batch);
     try {
       const outputs = await options.runBatch(batch.map(({ input }) => input));
       batch.forEach((call, index) => call.resolve(outputs[index]!));
@@ -42,8 +51,8 @@ export function createBatcher<Input, Output>(
       for (const call of batch) call.reject(error);
     }
     for (const { key } of batch) runningKeys.delete(key);
-    runningBatchCount -= 1;
-    setImmediate(runNextBatch);
+    clearTimeout(stallTimer);
+    releaseBatch(batch);
   }
 
   return (input) =>

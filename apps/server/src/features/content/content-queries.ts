@@ -9,32 +9,19 @@ export async function getContentRevision(database: Queryable): Promise<string> {
   return (await database.selectFrom('contentState').select('revision').executeTakeFirstOrThrow()).revision;
 }
 
+/** Without `version`, returns the newest. */
 export async function findConsentDocument(
   database: Queryable,
   studyId: string,
-  version: string,
+  version?: string,
 ): Promise<ConsentDocument | undefined> {
-  const row = await database
-    .selectFrom('consentDocuments')
-    .select('document')
-    .where('studyId', '=', studyId)
-    .where('version', '=', version)
-    .executeTakeFirst();
-  return row?.document;
+  let query = database.selectFrom('consentDocuments').select('document').where('studyId', '=', studyId);
+  if (version !== undefined) query = query.where('version', '=', version);
+  return (await query.orderBy('publicationOrder', 'desc').limit(1).executeTakeFirst())?.document;
 }
 
-export async function findNewestConsentDocument(
-  database: Queryable,
-  studyId: string,
-): Promise<ConsentDocument | undefined> {
-  const row = await database
-    .selectFrom('consentDocuments')
-    .select('document')
-    .where('studyId', '=', studyId)
-    .orderBy('publicationOrder', 'desc')
-    .limit(1)
-    .executeTakeFirst();
-  return row?.document;
+export function findNewestConsentDocument(database: Queryable, studyId: string): Promise<ConsentDocument | undefined> {
+  return findConsentDocument(database, studyId);
 }
 
 /** The revision is read first, so that a concurrent publish makes the phone fetch again instead of missing it. */

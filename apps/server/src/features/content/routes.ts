@@ -8,13 +8,7 @@ import {
 import { z } from 'zod';
 import { ApiError } from '../../http/api-error';
 import { defineRoute } from '../../http/route';
-import {
-  findConsentDocument,
-  findNewestConsentDocument,
-  getContentState,
-  getStudyContent,
-  listAnnouncements,
-} from './content-queries';
+import { findConsentDocument, getContentState, getStudyContent, listAnnouncements } from './content-queries';
 import { renderPrivacyPage } from './privacy-page';
 
 const consentDocumentRoute = defineRoute({
@@ -26,9 +20,7 @@ const consentDocumentRoute = defineRoute({
   query: z.object({ version: versionSchema.optional() }),
   response: consentDocumentSchema,
   async handle({ params: { studyId }, query: { version } }, { database }) {
-    const document = await (version === undefined
-      ? findNewestConsentDocument(database, studyId)
-      : findConsentDocument(database, studyId, version));
+    const document = await findConsentDocument(database, studyId, version);
     if (!document) throw new ApiError('notFound', "That consent form isn't available. Please try again later.");
     return document;
   },
