@@ -77,7 +77,7 @@ export function ReminderScreen(): ReactElement {
       onBack={navigation.goBack}
       header={<Illustration name="reminder" height={ILLUSTRATION_HEIGHT} isRounded />}
       title="Daily reminder"
-      subtitle="One a day, and never more. Evening works well, since the survey asks about your whole day."
+      subtitle="One a day, never more. Evening works well, since the survey is about your day."
     >
       {permission && permission !== 'granted' && (
         <PermissionBanner permission={permission} onRequest={requestPermission} />

@@ -25,7 +25,7 @@ export type ScreenFrameProps = {
 
 type ScrollState = {
   isUnderStatusBar?: boolean;
-  isUnderHomeBar?: boolean;
+
   hasContentAbove?: boolean;
   hasContentBelow?: boolean;
 };
@@ -40,14 +40,13 @@ export function ScreenFrame({
   progress,
   footer,
   isUnderStatusBar,
-  isUnderHomeBar,
   hasContentAbove,
   hasContentBelow,
   children,
 }: ScreenFrameProps & ScrollState): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const bottomInset = isTab || isUnderHomeBar ? 0 : insets.bottom;
+  const bottomInset = isTab ? 0 : insets.bottom;
   const hasTopBar = !isTab && Boolean(onBack ?? onClose ?? action);
   return (
     <View style={[styles.screen, { paddingTop: isUnderStatusBar ? 0 : insets.top, paddingBottom: bottomInset }]}>

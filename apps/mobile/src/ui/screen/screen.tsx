@@ -7,10 +7,7 @@ import {
   View,
   type FlatListProps,
   type RefreshControlProps,
-  type StyleProp,
-  type ViewStyle,
 } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Stack } from '../components/stack';
 import { useTheme } from '../theme/theme';
 import { SPACING } from '../theme/tokens';
@@ -34,12 +31,6 @@ function useRefreshControl(refresh?: Refresh): ReactElement<RefreshControlProps>
       />
     )
   );
-}
-
-/** Without a fixed footer or a tab bar, content scrolls under the home bar, and its end stays clear of it. */
-function useContentStyle({ isTab, footer }: ScreenFrameProps): StyleProp<ViewStyle> {
-  const { bottom } = useSafeAreaInsets();
-  return [styles.content, { paddingBottom: SPACING.md + (isTab || footer ? 0 : bottom) }];
 }
 
 export type ScreenProps = CommonProps & {
@@ -67,15 +58,13 @@ export function Screen({
   const refreshControl = useRefreshControl(refresh);
   const { scrollProps, ...edges } = useScrollEdges();
   // At large text sizes a fixed footer would leave no room for the content, so it scrolls with it.
-  const fixedFooter = !isLargeText && footer;
-  const contentStyle = useContentStyle({ isTab: frame.isTab, footer: fixedFooter });
   return (
     <ScreenFrame
       {...frame}
       {...edges}
-      isUnderHomeBar={!fixedFooter}
+
       isUnderStatusBar={Boolean(hero)}
-      footer={fixedFooter}
+      footer={!isLargeText && footer}
     >
       <ScrollView
         ref={scrollRef}
@@ -86,7 +75,7 @@ export function Screen({
         contentContainerStyle={styles.grow}
       >
         {hero}
-        <Stack style={[styles.grow, contentStyle]}>
+        <Stack style={[styles.grow, styles.content]}>
           {header}
           <ScreenHeading
             title={title}
@@ -123,14 +112,13 @@ export function ListScreen<Item>({
   ...frame
 }: ListScreenProps<Item>): ReactElement {
   const refreshControl = useRefreshControl(refresh);
-  const contentStyle = useContentStyle(frame);
   return (
-    <ScreenFrame {...frame} isUnderHomeBar={!frame.footer} hasContentBelow>
+    <ScreenFrame {...frame} hasContentBelow>
       <FlatList
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         refreshControl={refreshControl}
-        contentContainerStyle={contentStyle}
+        contentContainerStyle={styles.content}
         ItemSeparatorComponent={ItemGap}
         ListHeaderComponent={
           <Stack style={styles.listHeader}>
@@ -152,7 +140,7 @@ export function ListScreen<Item>({
 
 const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
-  content: { paddingHorizontal: SPACING.xl, paddingTop: SPACING.md },
+  content: { paddingHorizontal: SPACING.xl, paddingVertical: SPACING.md },
   scrollingFooter: { marginTop: 'auto', paddingTop: SPACING.md },
   listHeader: { marginBottom: SPACING.md },
   itemGap: { height: SPACING.md },
