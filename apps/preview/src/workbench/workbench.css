@@ -37,13 +37,12 @@
   flex: none;
   padding: 11px;
   border-radius: 58px;
-  background: #14131f;
+  background: #000;
 }
 .phone-frame iframe {
   display: block;
   border: 0;
   border-radius: 47px;
-  background: #f7f4ee;
 }
 .workbench .background-cover {
   position: absolute;
