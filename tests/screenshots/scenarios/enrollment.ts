@@ -33,6 +33,16 @@ export const scenarios: Scenario[] = [
     preparePhone: ({ intercept }) =>
       intercept('/account', { status: 401, json: { error: { code: 'sessionInvalid', message: '' } } }),
   },
+  {
+    route: 'Welcome',
+    state: 'withdrawal pending',
+    account: 'new',
+    async run({ press, setConnected, waitForText }) {
+      await setConnected(false);
+      for (const name of ['More', 'Withdraw from study', 'Withdraw', 'Yes, withdraw']) await press(name);
+      await waitForText('Your withdrawal is waiting');
+    },
+  },
   { route: 'Eligibility', state: 'filled', account: 'signedOut', run: (context) => answerEligibility(context) },
   {
     route: 'Eligibility',
