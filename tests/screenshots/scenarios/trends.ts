@@ -40,6 +40,21 @@ export const scenarios: Scenario[] = [
     account: 'demo',
     run: (context) => openTrends(context, '7 days', 'Add a metric', 'Steps', 'Done'),
   },
+  {
+    route: 'Trends',
+    state: 'dragged to the first day',
+    account: 'demo',
+    async run(context) {
+      await openTrends(context, '90 days');
+      const chart = context.page.getByRole('img', { name: /^Chart from/ });
+      await chart.hover();
+      await context.page.mouse.down();
+      const { x, y, height } = (await chart.boundingBox())!;
+      await context.page.mouse.move(x, y + height / 2, { steps: 10 });
+      await context.page.mouse.up();
+      await context.waitForText('Fri, Dec 11');
+    },
+  },
   { route: 'Trends', state: '90 days', account: 'demo', run: (context) => openTrends(context, '90 days') },
   {
     route: 'Trends',

@@ -2,20 +2,7 @@ import { HEALTH_METRICS, HEALTH_STORE_TYPES } from '@daymark/domain';
 import { type ReactElement, useState } from 'react';
 import { useAccountStore } from '../../data';
 import { usePlatform } from '../../platform/ports/platform-context';
-import {
-  Button,
-  Card,
-  Icon,
-  Illustration,
-  InlineError,
-  ListGroup,
-  Note,
-  Row,
-  Screen,
-  type ScreenProps,
-  SwitchRow,
-  Text,
-} from '../../ui';
+import { Button, Illustration, InlineError, ListGroup, Row, Screen, type ScreenProps, SwitchRow, Tag } from '../../ui';
 import { HEALTH_STORE_NAMES, linkHealthStore } from './health-link';
 import { HEALTH_TYPE_ICONS } from './health-type-icons';
 import { StoreAvailabilityBanner } from './store-availability-banner';
@@ -44,7 +31,7 @@ export function HealthPermissionStep({ onDone, ...screenProps }: HealthPermissio
       {...screenProps}
       header={<Illustration name="healthLink" isRounded />}
       title="Add your health data"
-      subtitle={`See how your symptoms line up with what your phone or watch records in ${storeName}.`}
+      subtitle={`See your symptoms beside what ${storeName} records. The study receives one value a day for each type that you allow, starting with the last 30 days.`}
       footer={
         canLink ? (
           <>
@@ -64,14 +51,11 @@ export function HealthPermissionStep({ onDone, ...screenProps }: HealthPermissio
       />
       {canLink && (
         <>
-          <Card>
+          <Row isWrapping gap="sm">
             {HEALTH_STORE_TYPES.map((type) => (
-              <Row key={type}>
-                <Icon icon={HEALTH_TYPE_ICONS[type]} size="medium" />
-                <Text variant="bodyStrong">{HEALTH_METRICS[type].label}</Text>
-              </Row>
+              <Tag key={type} tone="primary" icon={HEALTH_TYPE_ICONS[type]} label={HEALTH_METRICS[type].label} />
             ))}
-          </Card>
+          </Row>
           <ListGroup>
             <SwitchRow
               title="Save my walking tests"
@@ -80,10 +64,6 @@ export function HealthPermissionStep({ onDone, ...screenProps }: HealthPermissio
               onChange={setSavesWalks}
             />
           </ListGroup>
-          <Note>
-            You choose which types to allow. The study receives one value a day for each, starting with the last 30
-            days. You can change this in More.
-          </Note>
         </>
       )}
     </Screen>

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { type NewRecord, saveRecords } from '../../data';
 import type { FakeHealthStore } from '../../platform/fakes/health-store';
-import { renderParticipantApp } from '../../testing';
+import { createTestPlatform, renderParticipantApp, seedAccount } from '../../testing';
 import { buildHealthRecord } from '../../testing/measurement-builders';
-import { listLabResults } from './lab-results';
+import { listLabResults, saveLabResult } from './lab-results';
 
 const TODAY = '2027-01-11';
 
@@ -130,6 +130,15 @@ describe('lab results', () => {
     await app.press('Save');
 
     expect(listLabResults(app.store)).toMatchObject([{ date: TODAY, value: 42.5 }]);
+  });
+
+  it('leaves one result when its date is corrected', async () => {
+    const store = await seedAccount(await createTestPlatform());
+    saveRecords(store, [RESULT]);
+
+    saveLabResult(store, { date: '2027-01-04', value: 24 }, RESULT.payload);
+
+    expect(listLabResults(store)).toMatchObject([{ date: '2027-01-04', value: 24 }]);
   });
 
   it('deletes a result', async () => {

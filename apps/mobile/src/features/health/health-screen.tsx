@@ -50,10 +50,10 @@ export function HealthScreen(): ReactElement {
       title="Health data"
       subtitle={`Your phone and wearables reach the study through ${storeName}.`}
       onBack={navigation.goBack}
+      footer={hasStatus('notRequested') && <Button label={`Link ${storeName}`} isBusy={isBusy} onPress={linkStore} />}
     >
       {isPaused && <PausedBanner />}
       <StoreAvailabilityBanner storeName={storeName} availability={access?.availability} onInstall={openSettings} />
-      {hasStatus('notRequested') && <Button label={`Link ${storeName}`} isBusy={isBusy} onPress={linkStore} />}
       <InlineError message={error} />
 
       <SectionHeading isSubtle title={`Read from ${storeName}`} />

@@ -5,6 +5,8 @@ import type { ReactElement } from 'react';
 import { ListRow } from '../../ui';
 import { type LinkStatus, STATUS_LABELS } from './health-status';
 
+const PROBLEM_STATUSES: LinkStatus[] = ['denied', 'noDataFound', 'failed'];
+
 type LinkStatusRowProps = {
   title: string;
   icon: LucideIcon;
@@ -25,8 +27,16 @@ export function LinkStatusRow({
   onOpenSettings,
 }: LinkStatusRowProps): ReactElement {
   const navigation = useNavigation();
-  const lines = [STATUS_LABELS[status], detail].filter(Boolean);
-  const content = { title, icon, subtitle: lines.join('\n'), accessibilityLabel: [title, ...lines].join(', ') };
+  const statusLabel = STATUS_LABELS[status];
+  const texts = PROBLEM_STATUSES.includes(status)
+    ? { eyebrow: statusLabel, subtitle: 'Check its access in settings' }
+    : { subtitle: [statusLabel, detail].filter(Boolean).join('\n') };
+  const content = {
+    title,
+    icon,
+    ...texts,
+    accessibilityLabel: [title, statusLabel, detail].filter(Boolean).join(', '),
+  };
   if (status === 'unavailable') return <ListRow {...content} />;
   if (status === 'sharingOff') return <ListRow {...content} onPress={() => navigation.navigate('DataSharing')} />;
   if (status === 'notRequested') return <ListRow {...content} onPress={onRequest} />;

@@ -1,7 +1,7 @@
 import { getTrailingRange, listDates, type LocalDate } from '@daymark/domain';
 import { type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useToday } from '../../data';
 import {
   Divider,
@@ -22,11 +22,14 @@ import { useTrendMetrics } from './metrics/use-trend-metrics';
 import type { TrendsRoutes } from './routes';
 import { getSelectedMetrics } from './trend-selection';
 
-type TableRowProps = { date: LocalDate; metrics: TrendMetric[]; eventLabels?: string[] };
+/** At a text scale of 1. The first includes the screen margins. */
+const DATE_COLUMN_WIDTH = 85;
+const VALUE_COLUMN_WIDTH = 95;
 
-/** At large text sizes the columns become labeled lines. */
-function TableRow({ date, metrics, eventLabels = [] }: TableRowProps): ReactElement {
-  const { isLargeText } = useTheme();
+type TableRowProps = { date: LocalDate; metrics: TrendMetric[]; hasColumns: boolean; eventLabels?: string[] };
+
+/** Without `hasColumns`, each value is a labeled line. */
+function TableRow({ date, metrics, hasColumns, eventLabels = [] }: TableRowProps): ReactElement {
   const cells = metrics.map((metric) => ({ label: metric.label, valueText: formatMetricOnDate(metric, date) }));
   const spokenTexts = [
     formatWeekdayDate(date),
@@ -35,8 +38,8 @@ function TableRow({ date, metrics, eventLabels = [] }: TableRowProps): ReactElem
   ];
   return (
     <Stack accessible aria-label={spokenTexts.join('. ')} gap="xs" style={styles.row}>
-      <Row isStackedAtLargeText gap="sm">
-        <Text variant="captionStrong" style={!isLargeText && styles.dateCell}>
+      <Stack gap="xs" style={hasColumns && styles.columns}>
+        <Text variant="captionStrong" style={hasColumns && styles.dateCell}>
           {formatShortDate(date)}
         </Text>
         {cells.map(({ label, valueText }) => (
@@ -45,12 +48,12 @@ function TableRow({ date, metrics, eventLabels = [] }: TableRowProps): ReactElem
             isTabular
             variant={metrics.length > 2 ? 'caption' : 'body'}
             color={valueText === NO_DATA_TEXT ? 'textSecondary' : 'text'}
-            style={!isLargeText && styles.valueCell}
+            style={hasColumns && styles.valueCell}
           >
-            {isLargeText ? `${label}: ${valueText}` : valueText}
+            {hasColumns ? valueText : `${label}: ${valueText}`}
           </Text>
         ))}
-      </Row>
+      </Stack>
       {eventLabels.length > 0 && (
         <Row gap="sm">
           <EventKey />
@@ -65,10 +68,12 @@ function TableRow({ date, metrics, eventLabels = [] }: TableRowProps): ReactElem
 
 export function TrendTableScreen(): ReactElement {
   const navigation = useNavigation();
-  const { isLargeText } = useTheme();
+  const { fontScale } = useTheme();
+  const { width } = useWindowDimensions();
   const { params } = useRoute<RouteProp<TrendsRoutes, 'TrendTable'>>();
   const range = getTrailingRange(useToday(), params.dayCount);
   const metrics = getSelectedMetrics(useTrendMetrics(), params.metricKeys);
+  const hasColumns = width >= (DATE_COLUMN_WIDTH + VALUE_COLUMN_WIDTH * metrics.length) * fontScale;
   const eventLabelsByDate = useEventLabels(range);
   return (
     <ListScreen
@@ -81,11 +86,13 @@ export function TrendTableScreen(): ReactElement {
         keyExtractor: (date) => date,
         initialNumToRender: 15,
         ItemSeparatorComponent: Divider,
-        renderItem: ({ item }) => <TableRow date={item} metrics={metrics} eventLabels={eventLabelsByDate.get(item)} />,
+        renderItem: ({ item }) => (
+          <TableRow date={item} metrics={metrics} hasColumns={hasColumns} eventLabels={eventLabelsByDate.get(item)} />
+        ),
       }}
     >
-      {!isLargeText && (
-        <Row aria-hidden gap="sm" align="flex-end">
+      {hasColumns && (
+        <Row aria-hidden gap="xs" align="flex-end">
           <Text variant="captionStrong" color="textSecondary" style={styles.dateCell}>
             Date
           </Text>
@@ -102,6 +109,7 @@ export function TrendTableScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   row: { paddingVertical: SPACING.md },
+  columns: { flexDirection: 'row', alignItems: 'center' },
   dateCell: { flex: 2 },
   valueCell: { flex: 3, textAlign: 'right' },
 });

@@ -66,7 +66,8 @@ export function ChartCard({ metrics, range, onShowTable }: ChartCardProps): Reac
 
   return (
     <Card style={styles.card}>
-      <Row isWrapping justify="space-between" gap="xs">
+      {/* It never wraps, so that the buttons stay in one position whatever the length of the date. */}
+      <Row isStackedAtLargeText justify="space-between" gap="xs">
         <Text variant="label">{`${weekdayText}, ${formatShortDate(selectedDate)}`}</Text>
         <Row style={styles.buttons}>
           <IconButton icon={Table} accessibilityLabel="Show as a table" onPress={onShowTable} />

@@ -12,7 +12,7 @@ function AverageBar({ label, group, isNamed }: { label: string; group: DayGroup;
   const width = `${(100 * group.meanScore) / MAXIMUM_SLIDER_VALUE}%` as const;
   return (
     <Stack accessible gap="xs">
-      <Row justify="space-between" align="flex-end">
+      <Row isStackedAtLargeText gap="xs" justify="space-between">
         <Text variant="caption" color="textSecondary">{`${label} ${group.dayCount} days`}</Text>
         <Text isTabular variant="captionStrong">{`${group.meanScore.toFixed(1)} of ${MAXIMUM_SLIDER_VALUE}`}</Text>
       </Row>
