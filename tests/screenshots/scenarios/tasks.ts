@@ -34,7 +34,11 @@ const introductionScenarios = [
   defineScenario('unconfirmed safe place', (context) => startTask(context, 'walk')),
   defineScenario('walking aid', askWalkingAid),
   defineScenario('hand', (context) => startTask(context, 'tapping'), 'demo'),
-  defineScenario('dominant hand', (context) => startTask(context, 'peg')),
+  {
+    ...defineScenario('dominant hand', (context) => startTask(context, 'peg')),
+    prepareServer: ({ server }: ScenarioContext) =>
+      server.database.deleteFrom('profileFields').where('field', '=', 'dominantHand').execute(),
+  },
   defineScenario(
     'leaving between hands',
     async (context) => {

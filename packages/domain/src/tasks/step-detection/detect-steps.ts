@@ -1,4 +1,4 @@
-import { computeMedian } from '../../descriptive-statistics';
+import { computeMean, computeMedian } from '../../descriptive-statistics';
 import { computeIntervals } from '../intervals';
 import type { AccelerometerSample } from '../task-events';
 import {
@@ -19,7 +19,8 @@ const RMS_WINDOW_SEC = 3;
 const STEP_RMS_THRESHOLD_RATIO = 0.4;
 const TREMOR_RMS_THRESHOLD_RATIO = 0.15;
 const RHYTHMIC_CORRELATION = 0.15;
-const EDGE_PEAK_RATIO = 0.25;
+const EDGE_PEAK_RATIO = 0.15;
+const EDGE_PEAK_RADIUS = 0.1 * RESAMPLE_RATE_HZ;
 const MINIMUM_GAP_STEPS = 0.65;
 const MAXIMUM_GAP_STEPS = 2.5;
 const MINIMUM_BOUT_STEP_COUNT = 4;
@@ -75,10 +76,18 @@ function mergeClosePeaks(peakIndexes: number[], signal: Float64Array, minimumGap
   return keptIndexes;
 }
 
-/** The filter rings for one cycle when walking starts or stops abruptly, which adds a small peak outside the bout. */
-function removeEdgeRinging(bout: number[], signal: Float64Array): number[] {
-  const minimumHeight = EDGE_PEAK_RATIO * computeMedian(bout.map((index) => signal[index]!));
-  return bout.filter((index) => (index !== bout[0] && index !== bout.at(-1)) || signal[index]! >= minimumHeight);
+/**
+ * The filter rings for one cycle when walking starts or stops abruptly. That adds a peak to `signal` outside the
+ * bout, where `magnitude` has none.
+ */
+function removeEdgeRinging(bout: number[], signal: Float64Array, magnitude: Float64Array): number[] {
+  const meanG = computeMean(Array.from(magnitude.subarray(bout[0], bout.at(-1))));
+  const minimumG = meanG + EDGE_PEAK_RATIO * computeMedian(bout.map((index) => signal[index]!));
+  const hasPeakNear = (index: number): boolean =>
+    magnitude
+      .subarray(Math.max(0, index - EDGE_PEAK_RADIUS), index + EDGE_PEAK_RADIUS + 1)
+      .some((valueG) => valueG >= minimumG);
+  return bout.filter((index) => (index !== bout[0] && index !== bout.at(-1)) || hasPeakNear(index));
 }
 
 /** Finds the steps in `samples`, which are in time order, at any phone orientation. docs/tasks.md gives the method. */
@@ -93,13 +102,14 @@ export function detectSteps(samples: readonly AccelerometerSample[]): { stepTime
   if (!stride) return { stepTimesMs: [] };
 
   const stepFrequencyHz = 2 / stride.timeSec;
-  const signal = filterStepBand(computeMagnitude(axes), stepFrequencyHz);
+  const magnitude = computeMagnitude(axes);
+  const signal = filterStepBand(magnitude, stepFrequencyHz);
   const stepLength = RESAMPLE_RATE_HZ / stepFrequencyHz;
   const peakIndexes = findStepPeaks(signal, computeMagnitude(unfilteredAxes), getMinimumPeakG(stride));
   const stepIndexes = splitIntoBouts(peakIndexes, MAXIMUM_GAP_STEPS * stepLength)
     .filter((bout) => !isTremor(bout, signal))
     .map((bout) => mergeClosePeaks(bout, signal, MINIMUM_GAP_STEPS * stepLength))
-    .map((bout) => removeEdgeRinging(bout, signal))
+    .map((bout) => removeEdgeRinging(bout, signal, magnitude))
     .filter((bout) => bout.length >= MINIMUM_BOUT_STEP_COUNT)
     .flat();
   return { stepTimesMs: stepIndexes.map((index) => firstSample.timeMs + (index * 1000) / RESAMPLE_RATE_HZ) };
