@@ -15,9 +15,7 @@ export function CrisisCard(): ReactElement {
     <Card>
       <Stack gap="xs">
         <Text variant="title3">Call or text 988</Text>
-        <Text color="textSecondary">
-          You can talk to someone right now. The Suicide & Crisis Lifeline is free, confidential and open at any hour.
-        </Text>
+        <Text color="textSecondary">The Suicide & Crisis Lifeline is free, confidential and open now.</Text>
       </Stack>
       <Stack gap="sm">
         <ContactButton variant="primary" icon={Phone} label="Call 988" url="tel:988" failureMessage={FAILURE_MESSAGE} />

@@ -1,9 +1,9 @@
 import type { LibraryTopic } from '@daymark/domain';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Chip, SPACING } from '../../ui';
+import { Chip, SPACING, useTheme } from '../../ui';
 
-/** A longer label wraps, so that the selected chip fits on the screen beside "All". */
+/** At large text sizes the selected chip wraps, so that it fits on the screen beside "All". */
 const MAXIMUM_CHIP_WIDTH_FRACTION = 0.72;
 
 type TopicChipsProps = {
@@ -14,6 +14,7 @@ type TopicChipsProps = {
 
 /** The selected topic moves to the front, and the row starts over, so that the selection is always in view. */
 export function TopicChips({ topics, selectedId, onSelect }: TopicChipsProps): ReactElement {
+  const { isLargeText } = useTheme();
   const maxWidth = useWindowDimensions().width * MAXIMUM_CHIP_WIDTH_FRACTION;
   const orderedTopics = [
     ...topics.filter(({ id }) => id === selectedId),
@@ -38,7 +39,7 @@ export function TopicChips({ topics, selectedId, onSelect }: TopicChipsProps): R
         onPress={() => onSelect(undefined)}
       />
       {orderedTopics.map(({ id, label }) => (
-        <View key={id} style={{ maxWidth }}>
+        <View key={id} style={isLargeText && id === selectedId && { maxWidth }}>
           <Chip role="radio" label={label} isSelected={id === selectedId} onPress={() => onSelect(id)} />
         </View>
       ))}
