@@ -1,10 +1,12 @@
-import { DEMO_SIGN_IN } from '../../../apps/server/src/dev/demo-participant';
+import { hashPassword } from '../../../apps/server/src/features/auth/passwords';
 import { insertConsent } from '../../../apps/server/src/testing/enroll-participant';
 import { publishContentFiles } from '../../../apps/server/src/testing/publish-content-files';
 import mainConsent from '../../../study-content/consents/main/1.json';
 import studyInformation from '../../../study-content/study.json';
 import type { Scenario, ScenarioContext } from '../scenario';
 import { submitSurvey } from './survey/steps';
+
+const PASSWORD = 'four ordinary words together';
 
 const SAMPLE_CONTACTS = [
   {
@@ -42,6 +44,12 @@ function pressAndWait(names: (string | RegExp)[], text: string, { isOffline = fa
 
 const joinHeatStudy = ({ server, participant }: ScenarioContext) =>
   insertConsent(server, participant!.participantId, { studyId: 'heat', signedAt: '2027-03-10T15:00:00Z' });
+
+const setPassword = async ({ server }: ScenarioContext) =>
+  server.database
+    .updateTable('accounts')
+    .set({ passwordHash: await hashPassword(PASSWORD) })
+    .execute();
 
 const publishAmendment = ({ server }: ScenarioContext) =>
   publishContentFiles(server, {
@@ -149,11 +157,18 @@ export const scenarios: Scenario[] = [
     account: 'new',
     run: pressAndWait(['Data sharing', 'Steps', 'Steps'], 'needs a connection', { isOffline: true }),
   },
-  { route: 'AccountSettings', state: 'filled', account: 'demo', run: pressFromMore('Email and password') },
+  {
+    route: 'AccountSettings',
+    state: 'filled',
+    account: 'new',
+    prepareServer: setPassword,
+    run: pressFromMore('Email and password'),
+  },
   {
     route: 'ChangePassword',
     state: 'error',
-    account: 'demo',
+    account: 'new',
+    prepareServer: setPassword,
     run: pressFromMore('Email and password', /^Change password/, 'Save password'),
   },
   {
@@ -165,11 +180,12 @@ export const scenarios: Scenario[] = [
   {
     route: 'ChangeEmail',
     state: 'verification',
-    account: 'demo',
+    account: 'new',
+    prepareServer: setPassword,
     async run(context) {
       await pressFromMore('Email and password', /^Change email/)(context);
       await context.type('New email address', 'a.much.longer.address@subdomain.example.org');
-      await context.page.getByLabel('Current password').fill(DEMO_SIGN_IN.password);
+      await context.page.getByLabel('Current password').fill(PASSWORD);
       await context.press('Continue');
       await context.waitForText('Check your new inbox');
     },
@@ -212,7 +228,13 @@ export const scenarios: Scenario[] = [
     run: pressWithPendingSurvey('Withdraw from study', 'Withdraw'),
   },
   { route: 'Withdraw', state: 'confirmation', account: 'new', run: pressFromMore('Withdraw from study', 'Withdraw') },
-  { route: 'DeleteAccount', state: 'with a password', account: 'demo', run: pressFromMore('Delete account') },
+  {
+    route: 'DeleteAccount',
+    state: 'with a password',
+    account: 'new',
+    prepareServer: setPassword,
+    run: pressFromMore('Delete account'),
+  },
   {
     route: 'DeleteAccount',
     state: 'with a code',

@@ -34,9 +34,14 @@ export function buildWithdrawal(store: AccountStore, session: Session, choice: P
   const records = listPendingRecords(store)
     .filter((record) => choice === 'send' || record.type === 'sharingPreference')
     .map((record) => attachRawEvents(store, record));
+  // The server refuses records from after requestedAt, and the phone's clock may have been set back since they were made.
+  const requestedAt = records.reduce(
+    (latest, { recordedAt }) => (recordedAt > latest ? recordedAt : latest),
+    store.clock.getNow().toISOString(),
+  );
   return {
     ...session,
-    request: { consentId: consent.id, requestedAt: store.clock.getNow().toISOString(), records },
+    request: { consentId: consent.id, requestedAt, records },
     heldConsent: choice === 'send' && records.length > 0 ? store.values.get(HELD_CONSENT) : null,
     needsSignIn: false,
   };

@@ -39,7 +39,7 @@ export function AnnouncementsScreen(): ReactElement {
 
   const emptyState = announcements ? (
     <EmptyState
-      illustration="emptyTrends"
+      illustration="allDone"
       title="No news yet"
       message="When the study team has something to share, it will appear here."
     />

@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { countPendingRecords, useAccountStore, useAfterSync } from '../../data';
+import { countPendingRecords, listRejectedRecords, useAccountStore, useAfterSync } from '../../data';
 import { showToast } from '../../ui';
 
 /** Shows a notice when entries that had to wait have been uploaded. */
@@ -11,6 +11,6 @@ export function useUploadNotices(): void {
     if (error && hasPendingEntries) hasDelayedEntries.current = true;
     if (hasPendingEntries || !hasDelayedEntries.current) return;
     hasDelayedEntries.current = false;
-    showToast('Your waiting entries have been uploaded');
+    if (listRejectedRecords(store).length === 0) showToast('Everything is uploaded');
   });
 }

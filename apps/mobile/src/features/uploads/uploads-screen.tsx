@@ -2,13 +2,13 @@ import { getRecordDate } from '@daymark/contracts';
 import { toLocalDate, toLocalTime } from '@daymark/domain';
 import { useNavigation } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactElement } from 'react';
 import { requeueRejectedRecords, useAccountRequest, useLocalQuery, type RejectedRecord } from '../../data';
 import {
   Button,
+  EmptyState,
   formatLongDate,
   formatMonthDay,
   formatTime,
@@ -67,16 +67,17 @@ export function UploadsScreen(): ReactElement {
         </>
       }
     >
+      {pendingCount > 0 && (
+        <EmptyState
+          illustration="offline"
+          title={`${formatEntryCount(pendingCount)} waiting`}
+          message="Safe on this phone until you’re online."
+        />
+      )}
+      {pendingCount === 0 && rejectedRecords.length === 0 && (
+        <EmptyState illustration="allDone" title="Nothing is waiting" message="New entries upload as you save them." />
+      )}
       <ListGroup>
-        {pendingCount > 0 ? (
-          <ListRow
-            icon={CloudUpload}
-            title={`${formatEntryCount(pendingCount)} waiting`}
-            subtitle="Safe on this phone until you’re online"
-          />
-        ) : (
-          <ListRow icon={CircleCheck} title="Nothing is waiting" subtitle="New entries upload as you save them" />
-        )}
         <ListRow
           icon={Clock}
           title="Last upload"
@@ -86,7 +87,7 @@ export function UploadsScreen(): ReactElement {
       <Note>
         You can use Daymark without a connection. It keeps trying while it’s open, and each time you come back to it.
       </Note>
-      {rejectedRecords.length > 0 && <SectionHeading title="Not accepted, and kept on this phone" />}
+      {rejectedRecords.length > 0 && <SectionHeading title="Not accepted by the study" />}
     </ListScreen>
   );
 }

@@ -36,7 +36,7 @@ export function VolunteerScreen(): ReactElement {
     return (
       <Screen onBack={navigation.goBack} footer={<Button label="Done" onPress={navigation.goBack} />}>
         <EmptyState
-          illustration="emptyTrends"
+          illustration="allDone"
           title="Thank you for offering"
           message="The study team will email you when there is something to try or talk about."
         />

@@ -7,7 +7,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useState, type ReactElement } from 'react';
 import { useAccountRequest, useLocalQuery, useSessionManager, type PendingRecordChoice } from '../../data';
 import { Button, ConfirmDialog, InlineError, ListGroup, ListRow, Note, RadioGroup, Screen } from '../../ui';
-import { formatEntryCount, getUploadStatus } from '../uploads';
+import { getUploadStatus } from '../uploads';
 
 const PENDING_RECORD_OPTIONS = [
   { value: 'send', label: 'Send them to the study' },
@@ -30,7 +30,7 @@ export function WithdrawScreen(): ReactElement {
 
   return (
     <Screen
-      title="Withdraw from the study"
+      title="Leave the study"
       subtitle="You can leave at any time, without giving a reason. Your medical care will not change."
       onBack={navigation.goBack}
       footer={
@@ -48,7 +48,7 @@ export function WithdrawScreen(): ReactElement {
     >
       {pendingCount > 0 && (
         <RadioGroup
-          label={`What should we do with entries that haven’t been uploaded? You have ${formatEntryCount(pendingCount)} waiting.`}
+          label={`What about unsent entries? You have ${pendingCount}.`}
           options={PENDING_RECORD_OPTIONS}
           value={choice}
           onChange={changeChoice}
