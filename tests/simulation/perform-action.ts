@@ -102,6 +102,8 @@ export async function performAction(state: SimulationState, action: Action): Pro
   const { server, phones, participants } = state;
   const phone = phones[action.phoneIndex]!;
   const context = { ...state, phone };
+  // Whoever picks up a phone whose app was killed launches it again.
+  if (!phone.getManager()) await phone.openApp();
   switch (action.name) {
     case 'saveSurvey':
       return saveAsScreen(context, (today) =>
