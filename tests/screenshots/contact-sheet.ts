@@ -1,5 +1,4 @@
 import { readFile } from 'node:fs/promises';
-import path from 'node:path';
 import type { Browser } from 'playwright-core';
 import type { Screenshot } from './capture';
 
@@ -36,6 +35,21 @@ async function renderPane({ screenshot, top, caption }: Pane): Promise<string> {
   </figure>`;
 }
 
+async function writeSheet(browser: Browser, panes: Pane[], sheetPath: string): Promise<void> {
+  const figures = await Promise.all(panes.map(renderPane));
+  const page = await browser.newPage({ viewport: { width: 1700, height: 1800 } });
+  try {
+    await page.setContent(`<style>${SHEET_STYLE}</style><main>${figures.join('')}</main>`);
+    const clip = await page.evaluate(async () => {
+      await Promise.all(Array.from(document.images, (image) => image.decode()));
+      return document.querySelector('main')!.getBoundingClientRect().toJSON();
+    });
+    await page.screenshot({ path: sheetPath, clip });
+  } finally {
+    await page.close();
+  }
+}
+
 /** Writes `<pathPrefix>-<number>.png` for screenshots of one variant, and returns the paths. */
 export async function writeContactSheets(
   browser: Browser,
@@ -43,15 +57,11 @@ export async function writeContactSheets(
   pathPrefix: string,
 ): Promise<string[]> {
   const panes = screenshots.flatMap(createPanes);
-  const page = await browser.newPage({ viewport: { width: 1700, height: 1800 } });
   const sheetPaths: string[] = [];
   for (let paneIndex = 0; paneIndex < panes.length; paneIndex += PANES_PER_SHEET) {
-    const figures = await Promise.all(panes.slice(paneIndex, paneIndex + PANES_PER_SHEET).map(renderPane));
     const sheetPath = `${pathPrefix}-${sheetPaths.length + 1}.png`;
-    await page.setContent(`<style>${SHEET_STYLE}</style><main>${figures.join('')}</main>`);
-    await page.locator('main').screenshot({ path: sheetPath });
-    sheetPaths.push(path.relative('.', sheetPath));
+    await writeSheet(browser, panes.slice(paneIndex, paneIndex + PANES_PER_SHEET), sheetPath);
+    sheetPaths.push(sheetPath);
   }
-  await page.close();
   return sheetPaths;
 }

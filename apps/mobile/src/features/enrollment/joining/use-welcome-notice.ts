@@ -11,7 +11,8 @@ const NOTICES = {
   sending: {
     icon: CloudUpload,
     title: 'Your withdrawal is waiting to be sent',
-    message: 'Collection has stopped on this phone. Keep the app until it has been online, and it will tell the study.',
+    message:
+      'Collection has stopped on this phone. We’ll tell the study when you’re back online, so keep the app until then.',
   },
   needsSignIn: {
     icon: LogIn,
