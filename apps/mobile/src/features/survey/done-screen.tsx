@@ -1,10 +1,9 @@
 import { getSurveyFollowUps, type LocalDate, type SurveyAnswers, type SurveyDefinition } from '@daymark/domain';
 import { useNavigation } from '@react-navigation/native';
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useToday } from '../../data';
-import { usePlatform } from '../../platform/ports/platform-context';
-import { Button, DOUBLE_TAP_INTERVAL_MS, formatWeekdayDate, Hero, ListGroup, ListRow, Note, Screen } from '../../ui';
+import { Button, formatWeekdayDate, Hero, ListGroup, ListRow, Note, Screen } from '../../ui';
 import { AnswerSummary } from './answer-summary';
 import { CrisisLineCard } from './crisis-line-card';
 
@@ -20,8 +19,6 @@ const TEXTS = {
 
 export function DoneScreen({ definition, date, answers }: DoneScreenProps): ReactElement {
   const navigation = useNavigation();
-  const { clock } = usePlatform();
-  const [shownAtMs] = useState(() => clock.getMonotonicMs());
   const isDaily = definition.frequency === 'daily';
   const isEarlierDay = useToday() !== date && isDaily;
   const { title, subtitle } = isEarlierDay
@@ -29,17 +26,12 @@ export function DoneScreen({ definition, date, answers }: DoneScreenProps): Reac
     : TEXTS[definition.frequency];
   const { shouldOfferCrisisLine, shouldOfferRelapseChecklist } = getSurveyFollowUps(definition, answers);
 
-  // This button takes the position of Save, so the second tap of a double tap would land on it.
-  function closeScreen(): void {
-    if (clock.getMonotonicMs() - shownAtMs >= DOUBLE_TAP_INTERVAL_MS) navigation.goBack();
-  }
-
   return (
     <Screen
       hero={<Hero name="surveyDone" height={HERO_HEIGHT} />}
       title={title}
       subtitle={subtitle}
-      footer={<Button label="Done" onPress={closeScreen} />}
+      footer={<Button label="Done" isMountedByTap onPress={navigation.goBack} />}
     >
       {shouldOfferCrisisLine && <CrisisLineCard title="That sounds like a hard day" />}
       {shouldOfferRelapseChecklist && (

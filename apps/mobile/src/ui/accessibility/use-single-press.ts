@@ -5,11 +5,12 @@ export const DOUBLE_TAP_INTERVAL_MS = 400;
 
 /**
  * Returns a press handler that calls `onPress` once for a double tap, which tremor makes common. Presses are also
- * ignored while a promise that `onPress` returned is pending.
+ * ignored while a promise that `onPress` returned is pending. With `isMountedByTap`, the tap that mounted the control
+ * counts as the first of the two.
  */
-export function useSinglePress(onPress: () => unknown): () => void {
+export function useSinglePress(onPress: () => unknown, { isMountedByTap = false } = {}): () => void {
   const { clock } = usePlatform();
-  const lastPressMs = useRef(-Infinity);
+  const lastPressMs = useRef(isMountedByTap ? clock.getMonotonicMs() : -Infinity);
   const isPending = useRef(false);
 
   return () => {

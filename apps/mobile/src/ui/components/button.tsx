@@ -25,6 +25,8 @@ export type ButtonProps = {
   variant?: keyof typeof LABEL_COLORS;
   icon?: LucideIcon;
   isBusy?: boolean;
+  /** For a button that can appear under the finger: the second tap of a double tap does not press it. */
+  isMountedByTap?: boolean;
   /** A main button stays enabled, and says why it cannot proceed when it is pressed. */
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -37,13 +39,14 @@ export function Button({
   variant = 'primary',
   icon,
   isBusy,
+  isMountedByTap,
   isDisabled,
   style,
   onPress,
 }: ButtonProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const handlePress = useSinglePress(onPress);
+  const handlePress = useSinglePress(onPress, { isMountedByTap });
   const color = LABEL_COLORS[variant];
   return (
     <Touchable

@@ -6,6 +6,7 @@ import { createTestPlatform } from '../../testing/create-test-platform';
 import { DOUBLE_TAP_INTERVAL_MS } from '../accessibility/use-single-press';
 import { Button } from './button';
 import { InlineError } from './inline-error';
+import { ConfirmDialog } from './sheet';
 import { Text } from './text';
 
 async function renderComponent(element: ReactElement) {
@@ -38,6 +39,24 @@ test('a button ignores presses while its action is pending', async () => {
   await pressTwice(onPress, 10_000);
 
   expect(onPress).toHaveBeenCalledTimes(1);
+});
+
+test('the double tap that opens a dialog does not confirm it', async () => {
+  const onConfirm = jest.fn();
+  await renderComponent(
+    <ConfirmDialog
+      isVisible
+      title="Delete?"
+      message="It is erased."
+      confirmLabel="Delete"
+      onConfirm={onConfirm}
+      onCancel={jest.fn()}
+    />,
+  );
+
+  fireEvent.press(screen.getByRole('button', { name: 'Delete' }));
+
+  expect(onConfirm).not.toHaveBeenCalled();
 });
 
 test.each([

@@ -8,12 +8,13 @@ import { createStyleHook, useTheme } from '../theme/theme';
 import { RADII, SPACING } from '../theme/tokens';
 import { Text } from './text';
 
+/** Seven cells fit a 320-point screen up to this scale. */
 const CELL_MAXIMUM_SCALE = 1.3;
 
-type SeverityCellProps = { score: number | null; style?: StyleProp<ViewStyle> };
+type SeverityCellProps = { score: number | null; maximumScale?: number; style?: StyleProp<ViewStyle> };
 
 /** A score from 0 to 10 on its color. A null score is a dash, never 0. */
-export function SeverityCell({ score, style }: SeverityCellProps): ReactElement {
+export function SeverityCell({ score, maximumScale, style }: SeverityCellProps): ReactElement {
   const styles = useStyles();
   const { colors, colorScheme } = useTheme();
   const { fill, outline, numeral } =
@@ -22,7 +23,7 @@ export function SeverityCell({ score, style }: SeverityCellProps): ReactElement 
       : getSeverityColors(colorScheme, score);
   return (
     <View style={[styles.cell, { backgroundColor: fill, borderColor: outline }, style]}>
-      <Text variant="label" isTabular maximumScale={CELL_MAXIMUM_SCALE} style={{ color: numeral }}>
+      <Text variant="label" isTabular maximumScale={maximumScale} style={{ color: numeral }}>
         {score ?? '–'}
       </Text>
     </View>
@@ -57,7 +58,8 @@ function DayCell({
   const styles = useStyles();
   const { colors } = useTheme();
   if (isBlank) return <View style={[styles.cell, styles.dayCell, styles.blankCell]} />;
-  if (score !== null || !isToday) return <SeverityCell score={score} style={styles.dayCell} />;
+  if (score !== null || !isToday)
+    return <SeverityCell score={score} maximumScale={CELL_MAXIMUM_SCALE} style={styles.dayCell} />;
   return (
     <View style={[styles.cell, styles.dayCell, styles.todayCell]}>
       <Svg width={24} height={16} viewBox="0 0 24 16">
@@ -98,9 +100,9 @@ export function WeekRow({ accessibilityLabel, days, today, firstDate }: WeekRowP
   );
 }
 
-const useStyles = createStyleHook(({ colors, isLargeText }) => ({
+const useStyles = createStyleHook(({ colors, fontScale, isLargeText }) => ({
   cell: {
-    minWidth: 36,
+    minWidth: 36 * fontScale,
     minHeight: 32,
     alignItems: 'center',
     justifyContent: 'center',

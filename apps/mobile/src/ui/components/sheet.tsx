@@ -2,12 +2,18 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSinglePress } from '../accessibility/use-single-press';
 import { createStyleHook, useTheme } from '../theme/theme';
 import { RADII, SPACING } from '../theme/tokens';
 import { Button, IconButton } from './button';
 import { InlineError } from './inline-error';
 import { Row, Stack } from './stack';
 import { Text } from './text';
+
+function Backdrop({ onPress }: { onPress(): void }): ReactElement {
+  const handlePress = useSinglePress(onPress, { isMountedByTap: true });
+  return <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={handlePress} />;
+}
 
 type SheetProps = { isVisible: boolean; title: string; footer?: ReactNode; children: ReactNode; onClose(): void };
 
@@ -26,7 +32,7 @@ export function Sheet({ isVisible, title, footer, children, onClose }: SheetProp
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top + SPACING.md }]}>
-        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+        <Backdrop onPress={onClose} />
         <View aria-modal onAccessibilityEscape={onClose} style={[styles.panel, { paddingBottom: insets.bottom }]}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             <Row justify="space-between" align="flex-start" style={styles.header}>
@@ -81,6 +87,7 @@ export function ConfirmDialog({
           <Button
             variant={isDestructive ? 'danger' : 'primary'}
             label={confirmLabel}
+            isMountedByTap
             isBusy={isBusy}
             onPress={onConfirm}
           />

@@ -108,6 +108,6 @@ const useStyles = createStyleHook(({ colors, fontScale }) => {
       outlineStyle: 'solid',
       outlineWidth: 0,
     },
-    multiline: { minHeight: 2 * TARGET_SIZES.row, textAlignVertical: 'top' },
+    multiline: { minHeight: 2 * TARGET_SIZES.row * fontScale, textAlignVertical: 'top' },
   };
 });

@@ -40,6 +40,6 @@ export function ScreenHeading({ title, eyebrow, subtitle, isLarge, action }: Pro
 }
 
 const styles = StyleSheet.create({
-  largeTitleRow: { minHeight: TARGET_SIZES.minimum },
+  largeTitleRow: { minHeight: TARGET_SIZES.minimum, alignContent: 'center' },
   eyebrowAction: { marginVertical: -SPACING.md },
 });
