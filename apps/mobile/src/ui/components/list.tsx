@@ -1,9 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
-import { Switch, View } from 'react-native';
+import { View } from 'react-native';
 import { createStyleHook, useTheme } from '../theme/theme';
-import { SPACING, TARGET_SIZES } from '../theme/tokens';
+import { ICON_SIZES, RADII, SPACING, TARGET_SIZES } from '../theme/tokens';
 import { Card } from './card';
 import { Icon, IconTile } from './icon';
 import { Text } from './text';
@@ -137,13 +138,10 @@ export function SwitchRow({ isOn, isDisabled, onChange, ...content }: SwitchRowP
       style={styles.row}
     >
       <RowContent {...content} />
-      <View aria-hidden style={styles.switch}>
-        <Switch
-          value={isOn}
-          trackColor={{ false: colors.border, true: colors.primary }}
-          ios_backgroundColor={colors.border}
-          thumbColor={colors.surface}
-        />
+      <View style={[styles.track, isOn && styles.onTrack]}>
+        <View style={[styles.thumb, isOn && styles.onThumb]}>
+          {isOn && <Check color={colors.primary} size={ICON_SIZES.small} strokeWidth={3} />}
+        </View>
       </View>
     </Touchable>
   );
@@ -164,5 +162,23 @@ const useStyles = createStyleHook(({ colors, isLargeText }) => ({
     : { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   titles: isLargeText ? { alignSelf: 'stretch' } : { flex: 1, gap: 2 },
   value: isLargeText ? {} : { maxWidth: '55%', textAlign: 'right' },
-  switch: { pointerEvents: 'none' },
+  track: {
+    width: 52,
+    height: 32,
+    justifyContent: 'center',
+    borderWidth: 2,
+    borderColor: colors.border,
+    borderRadius: RADII.pill,
+  },
+  onTrack: { alignItems: 'flex-end', borderColor: colors.primary, backgroundColor: colors.primary },
+  thumb: {
+    width: 24,
+    height: 24,
+    margin: 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.pill,
+    backgroundColor: colors.border,
+  },
+  onThumb: { backgroundColor: colors.onPrimary },
 }));

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 import type { DrawingProps } from './palettes';
-import { Cloud, Tree } from './shapes';
+import { Arch, Cloud, Tree } from './shapes';
 
 /** The background of a 350 by 200 drawing. */
 export function Landscape({ palette, isMirrored }: DrawingProps & { isMirrored?: boolean }): ReactElement {
@@ -48,5 +48,26 @@ export function Hand({ palette, skin, shade }: DrawingProps & { skin: string; sh
       />
       <Rect x={-2} y={102} width={46} height={60} rx={5} fill={palette.rose} />
     </>
+  );
+}
+
+/** An arched 240 by 170 scene, with `markPath` stroked on the sun. */
+export function MarkedSun({ palette, markPath }: DrawingProps & { markPath: string }): ReactElement {
+  return (
+    <Arch>
+      <Rect width={240} height={170} fill={palette.sky} />
+      <Circle cx={120} cy={86} r={62} fill={palette.halo} />
+      <Circle cx={120} cy={86} r={40} fill={palette.sun} />
+      <Path d="M0 120C30 100 62 102 96 116S180 128 240 106V170H0z" fill={palette.hillFar} />
+      <Path d="M0 142C50 128 90 146 140 144S210 128 240 134V170H0z" fill={palette.hillMiddle} />
+      <Path
+        d={markPath}
+        fill="none"
+        stroke={palette.mark}
+        strokeWidth={6}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+    </Arch>
   );
 }

@@ -1,3 +1,4 @@
+import { AllDoneDrawing } from './all-done';
 import { AppIconDrawing } from './app-icon';
 import { ConsentDrawing } from './consent';
 import { EmptySearchDrawing } from './empty-search';
@@ -23,6 +24,7 @@ import { WelcomeDrawing } from './welcome';
 
 /** `width` and `height` are the size of each drawing's view box. */
 export const DRAWINGS = {
+  allDone: { Drawing: AllDoneDrawing, width: 240, height: 170 },
   appIcon: { Drawing: AppIconDrawing, width: 1024, height: 1024 },
   consent: { Drawing: ConsentDrawing, width: 350, height: 200 },
   emptySearch: { Drawing: EmptySearchDrawing, width: 240, height: 170 },
