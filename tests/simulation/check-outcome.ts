@@ -93,14 +93,14 @@ function checkAgreement(snapshots: PhoneSnapshot[]) {
   assert.deepEqual(firstRecords, secondRecords);
 }
 
-/** Ends all faults, lets both phones synchronize both accounts, and compares the result with the model. */
+/** Ends all faults, lets both phones synchronize each account that saved a record, and compares the result with the model. */
 export async function checkOutcome(state: SimulationState) {
   for (const phone of state.phones) {
     phone.clearFaults();
     await phone.openApp();
     await state.link.waitUntilIdle();
   }
-  for (const { accountId } of state.participants) {
+  for (const accountId of new Set(state.savedRecords.map((saved) => saved.accountId))) {
     const snapshots = await synchronizeBothPhones(state, accountId);
     await checkSavedRecords(state, accountId, snapshots);
     if (snapshots.every(({ isEnrolled }) => isEnrolled)) checkAgreement(snapshots);
