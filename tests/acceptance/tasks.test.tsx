@@ -10,7 +10,7 @@ import {
   playMemoryRound,
   startTask,
   startWalk,
-} from '../../apps/mobile/src/features/tasks/testing/task-steps';
+} from '../../apps/mobile/src/testing/task-steps';
 import { startStudyServer, type StudyServer } from './support/study-server';
 
 let server: StudyServer;

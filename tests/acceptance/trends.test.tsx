@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { linkHealthStore } from '../../apps/mobile/src/features/health/health-link';
-import { completeTappingHand, startTask } from '../../apps/mobile/src/features/tasks/testing/task-steps';
+import { completeTappingHand, startTask } from '../../apps/mobile/src/testing/task-steps';
 import type { FakeHealthStore } from '../../apps/mobile/src/platform/fakes/health-store';
 import { completeProfile, signInWithCode, startJourney, waitForHome } from './support/joining-steps';
 import { startStudyServer, type StudyServer } from './support/study-server';

@@ -17,7 +17,7 @@ import {
   startHand,
   startTask,
   startWalk,
-} from './testing/task-steps';
+} from '../../testing/task-steps';
 
 const hasText = (text) => screen.queryByText(text) !== null;
 

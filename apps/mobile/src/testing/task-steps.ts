@@ -10,8 +10,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import type { FakeMotion } from '../../../platform/fakes/motion-sensor';
-import type { RenderedApp } from '../../../testing';
+import type { FakeMotion } from '../platform/fakes/motion-sensor';
+import type { RenderedApp } from './render-app';
 
 export const COUNTDOWN_MS = 3000;
 export const WALK_COUNTDOWN_MS = 10_000;
