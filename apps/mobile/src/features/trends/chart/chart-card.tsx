@@ -23,6 +23,8 @@ import { EventKey } from './series-key';
 import { TrendChart } from './trend-chart';
 import { useEventLabels } from './use-event-labels';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 type ChartCardProps = { metrics: TrendMetric[]; range: DateRange; onShowTable(): void };
 
 function findLatestDate(metrics: TrendMetric[]): LocalDate | undefined {
@@ -68,7 +70,7 @@ export function ChartCard({ metrics, range, onShowTable }: ChartCardProps): Reac
     <Card style={styles.card}>
       {/* It never wraps, so that the buttons stay in one position whatever the length of the date. */}
       <Row isStackedAtLargeText justify="space-between" gap="xs">
-        <Text variant="label">{`${weekdayText}, ${formatShortDate(selectedDate)}`}</Text>
+        <Text variant="label">{`${weekdayText}, ${formatShortDate(selectedDate).replace(' ', NO_BREAK_SPACE)}`}</Text>
         <Row style={styles.buttons}>
           <IconButton icon={Table} accessibilityLabel="Show as a table" onPress={onShowTable} />
           <IconButton
