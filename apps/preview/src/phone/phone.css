@@ -62,3 +62,8 @@
     26px system-ui,
     sans-serif;
 }
+
+/* A drag across a chart selects no text on a phone. */
+svg {
+  user-select: none;
+}

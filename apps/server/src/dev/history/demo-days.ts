@@ -2,13 +2,13 @@ import {
   countDaysBetween,
   createSeededRandom,
   drawNormal,
-  getWeekdayIndex,
   listDates,
   MAXIMUM_SLIDER_VALUE,
   type DateRange,
   type LocalDate,
   type RandomGenerator,
 } from '@daymark/domain';
+import { simulateSleepHours } from '@daymark/domain/src/health/testing/simulate-sleep';
 
 /** The true state of the demo participant on one day. Every history builder derives its records from it. */
 export type DemoDay = {
@@ -67,8 +67,7 @@ export function simulateDays(range: DateRange): DemoState[] {
     const isIll = ILLNESS_DAY_INDEXES.includes(dayIndex);
     const isHot = random() < 0.18;
     const isStressed = random() < 0.25;
-    const weekendSleepHours = getWeekdayIndex(date) >= 5 ? 0.3 : 0;
-    const sleepHours = Math.min(9.5, Math.max(4, 6.9 + weekendSleepHours + drawNormal(random)));
+    const sleepHours = simulateSleepHours(date);
     fatigueDrift = 0.7 * fatigueDrift + 0.35 * drawNormal(random);
     const strain = 1.2 * Number(isHot) + 1.5 * Number(isIll) + 2 * relapseIntensity;
     const fatigue = clampScore(4.9 + 1.15 * (7 - sleepHours) + strain + fatigueDrift);
