@@ -3,6 +3,8 @@ const { createNodeProject } = require('./tests/jest/node-project');
 
 module.exports = {
   testTimeout: 120_000,
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: '100%',
   workerIdleMemoryLimit: '2GB',
   globalSetup: '<rootDir>/tests/jest/set-time-zone.js',
   projects: [

@@ -8,6 +8,9 @@ jest.mock('react-native-safe-area-context', () => require('react-native-safe-are
 
 configure({ asyncUtilTimeout: 20_000 });
 
+// React's development build captures a stack trace for each element, and jest raises the limit to 100 frames.
+Error.stackTraceLimit = 10;
+
 beforeEach(() => {
   // Synchronization updates screens between test steps, outside of act().
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;

@@ -1,3 +1,5 @@
+const { SANDBOX_INJECTED_GLOBALS } = require('./sandbox-globals');
+
 const ESM_ONLY_PACKAGES = [
   'nanoid',
   'unpdf',
@@ -18,8 +20,7 @@ exports.createNodeProject = function createNodeProject(displayName, testMatch) {
     displayName,
     testMatch,
     testEnvironment: 'node',
-    // Global lookups are slow in jest's sandbox, which numeric code notices.
-    sandboxInjectedGlobals: ['Math'],
+    sandboxInjectedGlobals: SANDBOX_INJECTED_GLOBALS,
     // unpdf exports this entry for `import` only, and jest loads it with `require`.
     moduleNameMapper: { '^unpdf/pdfjs$': '<rootDir>/node_modules/unpdf/dist/pdfjs.mjs' },
     transform: { '\\.([cm]?js|tsx?)$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
