@@ -49,7 +49,7 @@ export function ResultsSummary({ counts, contentType, onChangeContentType }: Res
         }}
       />
       <Sheet title="Type of page" isVisible={isFilterOpen} onClose={() => setIsFilterOpen(false)}>
-        <RadioGroup
+        <RadioGroup<LibraryContentType | 'all'>
           label="Type of page"
           isLabelHidden
           options={options}
