@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import { buildEmail, createAccount } from '../../apps/server/src/testing/enroll-participant';
+import { spawnServerProcess, startServerProcess } from '../../apps/server/src/testing/server-process';
 import { startTestServer } from '../../apps/server/src/testing/test-server';
 import { waitForBlockedQueries, waitUntil } from '../../apps/server/src/testing/wait-until';
-import { spawnServerProcess, startServerProcess } from './server-process';
 
 // `server` supplies the database and the inbox. It runs no job; the child processes do.
 let server;

@@ -2,6 +2,7 @@ import { parseCronItems, run, runOnce, type RunnerOptions } from 'graphile-worke
 import { createPool } from '../database/database';
 import { FEATURES } from '../features';
 import type { Services } from '../services';
+import { releaseStaleJobsJob } from './release-stale-jobs';
 import { createWorkerLogger } from './worker-logger';
 
 const CONCURRENT_JOB_COUNT = 3;
@@ -9,7 +10,7 @@ const CONCURRENT_JOB_COUNT = 3;
 /** One connection listens for new jobs; the other claims and completes them. */
 const WORKER_POOL_SIZE = 2;
 
-const JOBS = FEATURES.flatMap((feature) => feature.jobs);
+const JOBS = [releaseStaleJobsJob, ...FEATURES.flatMap((feature) => feature.jobs)];
 
 function buildRunnerOptions(services: Services): RunnerOptions {
   return {
@@ -22,6 +23,9 @@ function buildRunnerOptions(services: Services): RunnerOptions {
 /** Runs queued and scheduled jobs. `stop` waits for those in progress. */
 export async function startJobWorker(services: Services): Promise<{ stop(): Promise<void> }> {
   const pgPool = createPool(services.config.databaseUrl, { poolSize: WORKER_POOL_SIZE, logger: services.logger });
+  // graphile-worker does not await the statement that ends a job, so a database outage would end the process.
+  const logRejection = (error: unknown): void => services.logger.error({ err: error }, 'unhandled rejection');
+  process.on('unhandledRejection', logRejection);
   const runner = await run({
     ...buildRunnerOptions(services),
     pgPool,
@@ -34,6 +38,7 @@ export async function startJobWorker(services: Services): Promise<{ stop(): Prom
     async stop() {
       await runner.stop();
       await pgPool.end();
+      process.off('unhandledRejection', logRejection);
     },
   };
 }

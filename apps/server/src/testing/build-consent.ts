@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { MAIN_STUDY_ID, type ConsentRecord, type ConsentRequest } from '@daymark/contracts';
 import { findNewestConsentDocument } from '../features/content';
+import type { Services } from '../services';
 import { createAccount, type TestAccount } from './enroll-participant';
 import type { TestServer } from './test-server';
 
@@ -8,7 +9,7 @@ export const ELIGIBLE_ANSWERS = { birthDate: '1985-06-15', usResident: true, rea
 
 /** Builds a valid body of `POST /consent` for the newest version of the study, signed at the server's time. */
 export async function buildConsentRequest(
-  { database, clock }: TestServer,
+  { database, clock }: Pick<Services, 'database' | 'clock'>,
   overrides: Partial<ConsentRequest> = {},
 ): Promise<ConsentRequest> {
   const studyId = overrides.studyId ?? MAIN_STUDY_ID;

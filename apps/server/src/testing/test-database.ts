@@ -5,13 +5,13 @@ const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/postgr
 
 export type TestDatabase = { url: string; drop(): Promise<void> };
 
-function buildDatabaseUrl(databaseName: string): string {
+export function buildDatabaseUrl(databaseName: string): string {
   const url = new URL(process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL);
   url.pathname = databaseName;
   return url.href;
 }
 
-async function executeMaintenanceStatements(statements: string[]): Promise<void> {
+export async function executeMaintenanceStatements(statements: string[]): Promise<void> {
   const database = createDatabase(buildDatabaseUrl('postgres'));
   try {
     await assertDatabaseReachable(database);

@@ -1,7 +1,6 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { pathToFileURL } from 'node:url';
 import { parseConfig } from '../config';
 import { createApp, type App } from '../create-app';
 import { createDatabase } from '../database/database';
@@ -12,6 +11,7 @@ import { listen, type Listener } from '../http/listen';
 import { runDueJobs } from '../jobs/worker';
 import { createLogger } from '../logger';
 import type { Services } from '../services';
+import { buildServerEnvironment } from './server-environment';
 import { startSmtpInbox, type SmtpInbox } from './smtp-inbox';
 import { createTestClock, type TestClock } from './test-clock';
 import { createTestDatabase } from './test-database';
@@ -46,14 +46,8 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
   const inbox = await startSmtpInbox();
   const fileDirectory = await mkdtemp(path.join(tmpdir(), 'daymark-files-'));
   const environment = {
-    DATABASE_URL: testDatabase.url,
+    ...buildServerEnvironment({ databaseUrl: testDatabase.url, smtpUrl: inbox.url, fileDirectory }),
     DATABASE_POOL_SIZE: String(TEST_POOL_SIZE),
-    PORT: '0',
-    PUBLIC_URL: 'http://localhost',
-    AUTH_SECRET: 'a secret that only the tests use, never a deployment',
-    SMTP_URL: inbox.url,
-    MAIL_FROM: 'Daymark <study@example.org>',
-    FILE_STORE_URL: pathToFileURL(fileDirectory).href,
     ...options.environment,
   };
   const config = parseConfig(environment);

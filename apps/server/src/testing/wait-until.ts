@@ -2,12 +2,16 @@ import { setTimeout } from 'node:timers/promises';
 import type { Database } from '../database/database';
 
 const POLL_INTERVAL_MS = 20;
-const TIMEOUT_MS = 45_000;
+const DEFAULT_TIMEOUT_MS = 45_000;
 
-export async function waitUntil(description: string, isSatisfied: () => boolean | Promise<boolean>): Promise<void> {
-  const deadlineMs = Date.now() + TIMEOUT_MS;
+export async function waitUntil(
+  description: string,
+  isSatisfied: () => boolean | Promise<boolean>,
+  timeoutMs = DEFAULT_TIMEOUT_MS,
+): Promise<void> {
+  const deadlineMs = Date.now() + timeoutMs;
   while (!(await isSatisfied())) {
-    if (Date.now() > deadlineMs) throw new Error(`Timed out after ${TIMEOUT_MS} ms waiting until ${description}`);
+    if (Date.now() > deadlineMs) throw new Error(`Timed out after ${timeoutMs} ms waiting until ${description}`);
     await setTimeout(POLL_INTERVAL_MS);
   }
 }
