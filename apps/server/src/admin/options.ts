@@ -6,7 +6,7 @@ import type { Report, Row } from './output';
 
 const DEFAULT_PAGE_SIZE = 100;
 
-function parsePositiveInteger(text: string): number {
+export function parsePositiveInteger(text: string): number {
   if (!/^[1-9]\d{0,8}$/.test(text)) throw new InvalidArgumentError('Expected a positive integer.');
   return Number(text);
 }

@@ -3,7 +3,7 @@ import path from 'node:path';
 import type { Database, Queryable } from '../database/database';
 import { readSnapshot } from '../database/snapshot';
 import { buildCodebook, CODEBOOK_FILE_NAME, type Resource } from './codebook';
-import { removeIdentifyingFields, type ExportTable } from './export-table';
+import { removeInternalFields, type ExportTable } from './export-table';
 import { createRawEventsWriter, createTableWriter } from './file-writers';
 import { createScope, listSubjects, type ExportFilter } from './subjects';
 import { listExportTables } from './tables';
@@ -30,7 +30,7 @@ async function loadTables(snapshot: Queryable, { studyId, isExternal }: ExportFi
   const tables = listExportTables(
     surveys.map(({ definition }) => definition).filter((survey) => studyId === null || survey.studyId === studyId),
   );
-  return isExternal ? tables.map(removeIdentifyingFields) : tables;
+  return isExternal ? tables.map(removeInternalFields) : tables;
 }
 
 /** Reads one participant at a time through the indexes, so memory holds one history and time grows linearly. */

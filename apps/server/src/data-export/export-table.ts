@@ -67,8 +67,12 @@ export function listScopeParameters({ participantId, studyId, range }: Scope): u
   return [participantId, studyId, range.from, range.to];
 }
 
-export function removeIdentifyingFields(table: ExportTable): ExportTable {
-  return { ...table, fields: table.fields.filter((field) => !field.isIdentifying && field.type !== 'datetime') };
+export function isInternalField({ isIdentifying = false, type }: Field<unknown>): boolean {
+  return isIdentifying || type === 'datetime';
+}
+
+export function removeInternalFields(table: ExportTable): ExportTable {
+  return { ...table, fields: table.fields.filter((field) => !isInternalField(field)) };
 }
 
 export function toSnakeCase(key: string): string {

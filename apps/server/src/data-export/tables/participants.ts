@@ -18,7 +18,8 @@ const selectParticipant = definePreparedStatement<ParticipantRow>(
 
 export const PARTICIPANTS_TABLE: ExportTable<ParticipantRow> = {
   name: 'participants',
-  description: 'One row per participant, with the current profile. It is empty until the profile is completed.',
+  description:
+    'One row per participant. Profile columns have the current value, and are empty until the profile is completed.',
   key: [],
   readRows: ({ snapshot, participantId }) => selectParticipant(snapshot, [participantId]),
   fields: [
