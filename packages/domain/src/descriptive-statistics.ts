@@ -1,6 +1,7 @@
 export function computeSum(values: readonly number[]): number {
   let sum = 0;
-  for (const value of values) sum += value;
+  // Without a JIT, as on Hermes, an index is much faster than an iterator.
+  for (let index = 0; index < values.length; index += 1) sum += values[index]!;
   return sum;
 }
 

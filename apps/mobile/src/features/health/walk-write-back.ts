@@ -1,5 +1,5 @@
 import { isSharingEnabled, type SyncRecord } from '@daymark/contracts';
-import { type AccountStore, defineStoredValue, listRecords, listSharingChanges } from '../../data';
+import { type AccountStore, defineStoredValue, listRecordChanges, listRecords, listSharingChanges } from '../../data';
 import type { HealthStore, HealthWalk } from '../../platform/ports/health-store';
 
 type WalkWriteBack = {
@@ -7,6 +7,8 @@ type WalkWriteBack = {
   requestedAt: string;
   /** The walks that were written, or skipped because writing was off at the time. */
   handledWalkIds: string[];
+  /** Every task result up to this position has been handled, so a launch reads only the later ones. */
+  handledPosition: number;
 };
 
 export const WALK_WRITE_BACK = defineStoredValue<WalkWriteBack | null>('walkWriteBack', null);
@@ -14,7 +16,11 @@ export const WALK_WRITE_BACK = defineStoredValue<WalkWriteBack | null>('walkWrit
 export async function enableWalkWriteBack(store: AccountStore, healthStore: HealthStore): Promise<void> {
   await healthStore.requestWritePermission();
   if (store.values.get(WALK_WRITE_BACK)) return;
-  store.values.set(WALK_WRITE_BACK, { requestedAt: store.clock.getNow().toISOString(), handledWalkIds: [] });
+  store.values.set(WALK_WRITE_BACK, {
+    requestedAt: store.clock.getNow().toISOString(),
+    handledWalkIds: [],
+    handledPosition: 0,
+  });
 }
 
 function toHealthWalk({ id, payload }: SyncRecord<'taskResult'>): HealthWalk[] {
@@ -28,8 +34,10 @@ function toHealthWalk({ id, payload }: SyncRecord<'taskResult'>): HealthWalk[] {
 export async function writeBackWalks(store: AccountStore, healthStore: HealthStore): Promise<void> {
   const writeBack = store.values.get(WALK_WRITE_BACK);
   if (!writeBack) return;
-  const { requestedAt, handledWalkIds } = writeBack;
-  const walks = listRecords(store, 'taskResult')
+  const { requestedAt, handledWalkIds, handledPosition } = writeBack;
+  const { dates, lastPosition } = listRecordChanges(store, 'taskResult', handledPosition);
+  if (dates.length === 0) return;
+  const walks = listRecords(store, 'taskResult', { from: dates.sort()[0] })
     .flatMap(toHealthWalk)
     .filter(({ id, start }) => start >= new Date(requestedAt) && !handledWalkIds.includes(id));
 
@@ -38,6 +46,7 @@ export async function writeBackWalks(store: AccountStore, healthStore: HealthSto
       await healthStore.writeWalk(walk);
     }
     handledWalkIds.push(walk.id);
-    store.values.set(WALK_WRITE_BACK, { requestedAt, handledWalkIds });
+    store.values.set(WALK_WRITE_BACK, { requestedAt, handledWalkIds, handledPosition });
   }
+  store.values.set(WALK_WRITE_BACK, { requestedAt, handledWalkIds, handledPosition: lastPosition });
 }
