@@ -54,6 +54,8 @@ const PORT_MESSAGE = 'Read time and randomness from a parameter or a platform po
 export default defineConfig(
   { ignores: ['**/dist', '**/.expo', 'artifacts', '.data'] },
   expoConfig,
+  // Expo's configuration registers the TypeScript parser and plugin for .ts and .tsx only.
+  { ...typescriptEslint.configs.base, files: ['**/*.mts'] },
   {
     settings: {
       'import/resolver': { typescript: { project: 'tsconfig.json' } },
