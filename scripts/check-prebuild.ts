@@ -1,8 +1,9 @@
 // Generates both native projects in a temporary directory and checks their configuration. It needs no SDK.
 import assert from 'node:assert/strict';
-import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { listMatches, listMergedPermissions } from './android-permissions';
 import { runExpo } from './run-expo';
 
 const EXPECTED_USAGE_KEYS = [
@@ -31,10 +32,6 @@ const EXPECTED_PERMISSIONS = [
 
 type ReadFile = (relativePath: string) => string;
 
-function listMatches(text: string, pattern: RegExp): string[] {
-  return Array.from(text.matchAll(pattern), ([match, group]) => group ?? match).sort();
-}
-
 function checkIosProject(readFile: ReadFile): void {
   const entitlements = listMatches(readFile('ios/Daymark/Daymark.entitlements'), /<key>(.+?)<\/key>/g);
   assert.deepEqual(entitlements, ['com.apple.developer.healthkit']);
@@ -56,24 +53,6 @@ function checkIosProject(readFile: ReadFile): void {
   assert.match(readFile('ios/Daymark/AppDelegate.swift'), /isExcludedFromBackup = true/);
 }
 
-/** Returns what Gradle's manifest merge keeps of the app's manifest and those of its direct dependencies. */
-function listMergedPermissions(appManifest: string): string[] {
-  const { dependencies } = JSON.parse(readFileSync('apps/mobile/package.json', 'utf8')) as { dependencies: object };
-  const libraryManifests = Object.keys(dependencies)
-    .map((name) => `node_modules/${name}/android/src/main/AndroidManifest.xml`)
-    .filter(existsSync)
-    .map((manifestPath) => readFileSync(manifestPath, 'utf8'));
-  const declaredPermissions = listMatches(
-    [appManifest, ...libraryManifests].join(),
-    /<uses-permission android:name="(.+?)"/g,
-  );
-  const removedPermissions = listMatches(
-    appManifest,
-    /<uses-permission android:name="([^"]+)"[^>]*tools:node="remove"/g,
-  );
-  return [...new Set(declaredPermissions)].filter((permission) => !removedPermissions.includes(permission));
-}
-
 function checkAndroidProject(readFile: ReadFile): void {
   const manifest = readFile('android/app/src/main/AndroidManifest.xml');
   assert.deepEqual(listMergedPermissions(manifest), EXPECTED_PERMISSIONS);
@@ -93,7 +72,7 @@ function checkAndroidProject(readFile: ReadFile): void {
 
 const projectDirectory = mkdtempSync(path.join(tmpdir(), 'daymark-prebuild-'));
 try {
-  for (const name of ['package.json', 'app.config.ts', 'assets', 'plugins']) {
+  for (const name of ['package.json', 'app.config.ts', 'unused-maven-permissions.json', 'assets', 'plugins']) {
     cpSync(path.join('apps/mobile', name), path.join(projectDirectory, name), { recursive: true });
   }
   symlinkSync(path.resolve('node_modules'), path.join(projectDirectory, 'node_modules'));

@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import UNUSED_MAVEN_PERMISSIONS from './unused-maven-permissions.json';
 
 const IS_PRODUCTION = process.env.APP_VARIANT === 'production';
 const APPLICATION_ID = process.env.APP_APPLICATION_ID ?? 'org.example.daymark';
@@ -45,7 +46,7 @@ const BLOCKED_PERMISSIONS = [
   'android.permission.SYSTEM_ALERT_WINDOW',
   'android.permission.ACTIVITY_RECOGNITION',
   'android.permission.ACCESS_WIFI_STATE',
-  'com.google.android.c2dm.permission.RECEIVE',
+  ...Object.values(UNUSED_MAVEN_PERMISSIONS).flat(),
 ];
 
 const config: ExpoConfig = {
