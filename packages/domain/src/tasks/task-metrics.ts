@@ -1,4 +1,4 @@
-import type { DailyValue, LocalDate } from '../local-date';
+import { countDaysBetween, type DailyValue, type LocalDate } from '../local-date';
 import {
   getHandScoreKey,
   sortByStartTime,
@@ -64,7 +64,7 @@ export function getTaskDailyValues(results: readonly TaskOutcome[], metric: Task
     if (value !== undefined && !valuesByDate.has(date)) valuesByDate.set(date, value);
   }
   return Array.from(valuesByDate, ([date, value]) => ({ date, value })).sort((first, second) =>
-    first.date.localeCompare(second.date),
+    countDaysBetween(second.date, first.date),
   );
 }
 

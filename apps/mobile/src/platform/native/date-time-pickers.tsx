@@ -1,4 +1,4 @@
-import { toLocalDate, toLocalTime, type LocalDate, type LocalTime } from '@daymark/domain';
+import { toLocalDate, type LocalDate, type LocalTime } from '@daymark/domain';
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { Platform } from 'react-native';
@@ -9,10 +9,12 @@ const IS_DIALOG = Platform.OS === 'android';
 /** A date and time without an offset parse as local time. */
 const toInstant = (date: LocalDate, time: LocalTime = '12:00'): Date => new Date(`${date}T${time}:00`);
 
-/** A date on which no time zone skips or repeats an hour. */
-const TIME_PICKER_DATE = '2001-01-15';
-
-type SystemPickerProps = PickerProps<Date> & { mode: 'date' | 'time'; minimumDate?: Date; maximumDate?: Date };
+type SystemPickerProps = PickerProps<Date> & {
+  mode: 'date' | 'time';
+  minimumDate?: Date;
+  maximumDate?: Date;
+  timeZoneName?: string;
+};
 
 /** Android resets an open dialog whenever a callback prop changes, so both callbacks keep their identity. */
 function SystemPicker({ colorScheme, onChange, onClose, ...props }: SystemPickerProps): ReactElement {
@@ -37,13 +39,15 @@ function SystemPicker({ colorScheme, onChange, onClose, ...props }: SystemPicker
   );
 }
 
+/** Works in UTC, which skips no hour and on which Hermes and the system agree after travel. */
 function TimePicker({ value, onChange, ...props }: PickerProps<LocalTime>): ReactElement {
   return (
     <SystemPicker
       {...props}
       mode="time"
-      value={toInstant(TIME_PICKER_DATE, value)}
-      onChange={(instant) => onChange(toLocalTime(instant))}
+      timeZoneName="UTC"
+      value={new Date(`2001-01-15T${value}:00Z`)}
+      onChange={(instant) => onChange(instant.toISOString().slice(11, 16))}
     />
   );
 }
