@@ -83,7 +83,7 @@ describe('the reminder', () => {
     await tapReminder(app);
 
     expect(listDeliveryTimes(app)).toEqual(['2027-01-11 19:00']);
-    expect(screen.getByRole('slider', { name: 'Fatigue' })).toBeOnTheScreen();
+    expect(screen.getByRole('adjustable', { name: 'Fatigue' })).toBeOnTheScreen();
   });
 
   it('field report 1: arrives once on each date around the end of daylight saving time', async () => {
@@ -123,7 +123,7 @@ describe('the reminder', () => {
 
     await tapReminder(app);
     await app.launch();
-    await screen.findByRole('slider', { name: 'Fatigue' });
+    await screen.findByRole('adjustable', { name: 'Fatigue' });
     await app.press('Back');
     await app.reopen();
 
@@ -160,7 +160,7 @@ describe('the survey', () => {
     await app.press(/^Done for today/);
 
     expect(screen.getByRole('heading', { name: 'Done for today' })).toBeOnTheScreen();
-    expect(screen.queryByRole('slider')).toBeNull();
+    expect(screen.queryByRole('adjustable')).toBeNull();
     await waitForResponses(app.participant, [{ date: '2027-01-11', answers: { fatigue: 6 } }]);
   });
 

@@ -17,7 +17,7 @@ import { trendsScreens } from '../features/trends';
 import { uploadScreens } from '../features/uploads';
 import { volunteerScreens } from '../features/volunteering';
 import { withdrawalScreens } from '../features/withdrawal';
-import { useTheme } from '../ui';
+import { useStackOptions } from '../ui';
 import { TabNavigator } from './tab-navigator';
 
 /** Each feature declares the parameters of its routes in its `routes.ts`. */
@@ -48,9 +48,8 @@ const Stack = createNativeStackNavigator();
 
 /** The screens of an enrolled participant. */
 export function ParticipantNavigator(): ReactElement {
-  const { isReduceMotionEnabled } = useTheme();
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, animation: isReduceMotionEnabled ? 'none' : 'default' }}>
+    <Stack.Navigator screenOptions={useStackOptions()}>
       {Object.entries(STACK_SCREENS).map(([name, { component, options }]) => (
         <Stack.Screen key={name} name={name} component={component as ComponentType} options={options} />
       ))}

@@ -5,7 +5,7 @@ export const startSurvey = (app: RenderedApp) => app.press('Start today’s surv
 
 /** Taps the bar of `score` on the slider that is on screen. */
 export function tapScore(score: number) {
-  fireEvent.press(within(screen.getByRole('slider')).getByText(String(score)));
+  fireEvent.press(within(screen.getByRole('adjustable')).getByText(String(score)));
 }
 
 /** Answers consecutive sliders; null skips one. */

@@ -1,5 +1,5 @@
-export { useAccessibilityFocus } from './accessibility/use-accessibility-focus';
-export { useAnnouncement } from './accessibility/use-announcement';
+export { FOCUS_DELAY_MS, useAccessibilityFocus } from './accessibility/use-accessibility-focus';
+export { ANNOUNCEMENT_DELAY_MS, useAnnouncement, useImmediateAnnouncement } from './accessibility/use-announcement';
 export { DOUBLE_TAP_INTERVAL_MS, useSinglePress } from './accessibility/use-single-press';
 export { Button, IconButton } from './components/button';
 export { Card } from './components/card';
@@ -33,6 +33,7 @@ export { PALETTES } from './illustrations/palettes';
 export { ListScreen, Screen, type ScreenProps } from './screen/screen';
 export { ScreenFrame } from './screen/screen-frame';
 export { useDiscardConfirmation } from './screen/use-discard-confirmation';
+export { useStackOptions } from './screen/use-stack-options';
 export { COLORS, getSeverityColors, type ColorName } from './theme/colors';
 export { createStyleHook, useTheme, type Theme } from './theme/theme';
 export * from './theme/tokens';

@@ -23,6 +23,16 @@ test('the app switcher shows a cover', async () => {
   expect(screen.getByLabelText(COVER_LABEL)).toBeOnTheScreen();
 });
 
+test('an open sheet does not show above the cover', async () => {
+  const app = await renderParticipantApp();
+  await app.press('More');
+  await app.press('Sign out');
+
+  await app.changeDevice(() => app.platform.lifecycle.setState('inactive'));
+
+  expect(screen.getByRole('button', { name: 'Close' })).not.toBeVisible();
+});
+
 test('a launch that cannot read the secure store recovers with the same session', async () => {
   const platform = await createTestPlatform();
   await seedAccount(platform);

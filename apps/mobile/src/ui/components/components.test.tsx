@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { PlatformContext } from '../../platform/ports/platform-context';
 import { createTestPlatform } from '../../testing/create-test-platform';
+import { ANNOUNCEMENT_DELAY_MS } from '../accessibility/use-announcement';
 import { DOUBLE_TAP_INTERVAL_MS } from '../accessibility/use-single-press';
 import { Button } from './button';
 import { InlineError } from './inline-error';
@@ -71,7 +72,11 @@ test.each([
 });
 
 test('an inline error is announced', async () => {
-  await renderComponent(<InlineError message="Enter your name." />);
+  const { clock } = await renderComponent(<InlineError message="Enter your name." />);
 
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Enter your name.');
+  clock.advance(ANNOUNCEMENT_DELAY_MS);
+
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith('Enter your name.', {
+    queue: true,
+  });
 });

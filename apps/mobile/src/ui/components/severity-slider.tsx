@@ -123,7 +123,8 @@ export function SeveritySlider({
       </Row>
       <View
         accessible
-        role="slider"
+        // React Native gives role="slider" no trait on iOS, so VoiceOver could not adjust it.
+        accessibilityRole="adjustable"
         aria-label={accessibilityLabel}
         accessibilityHint={`0 is ${minimumLabel}. ${MAXIMUM_SLIDER_VALUE} is ${maximumLabel}.`}
         aria-valuemin={0}

@@ -1,7 +1,8 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
+import { useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePlatform } from '../../platform/ports/platform-context';
 import { useSinglePress } from '../accessibility/use-single-press';
 import { createStyleHook, useTheme } from '../theme/theme';
 import { RADII, SPACING } from '../theme/tokens';
@@ -12,7 +13,9 @@ import { Text } from './text';
 
 function Backdrop({ onPress }: { onPress(): void }): ReactElement {
   const handlePress = useSinglePress(onPress, { isMountedByTap: true });
-  return <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={handlePress} />;
+  return (
+    <Pressable accessible={false} aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={handlePress} />
+  );
 }
 
 type SheetProps = { isVisible: boolean; title: string; footer?: ReactNode; children: ReactNode; onClose(): void };
@@ -22,6 +25,9 @@ export function Sheet({ isVisible, title, footer, children, onClose }: SheetProp
   const styles = useStyles();
   const { isReduceMotionEnabled, isLargeText } = useTheme();
   const insets = useSafeAreaInsets();
+  const { lifecycle } = usePlatform();
+  // A modal is above every other view, so it turns transparent to let the privacy cover show.
+  const opacity = useSyncExternalStore(lifecycle.subscribe, () => (lifecycle.getState() === 'active' ? 1 : 0));
   if (!isVisible) return null;
   return (
     <Modal
@@ -31,9 +37,9 @@ export function Sheet({ isVisible, title, footer, children, onClose }: SheetProp
       animationType={isReduceMotionEnabled ? 'none' : 'fade'}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top + SPACING.md }]}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { opacity, paddingTop: insets.top + SPACING.md }]}>
         <Backdrop onPress={onClose} />
-        <View aria-modal onAccessibilityEscape={onClose} style={[styles.panel, { paddingBottom: insets.bottom }]}>
+        <View onAccessibilityEscape={onClose} style={[styles.panel, { paddingBottom: insets.bottom }]}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             <Row justify="space-between" align="flex-start" style={styles.header}>
               <Text variant="title3" maximumScale={1.5} style={styles.title}>

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View, type ViewProps } from 'react-native';
 import { createStyleHook, useTheme } from '../theme/theme';
 import { ICON_SIZES, RADII, SPACING, TARGET_SIZES } from '../theme/tokens';
 import { Text } from './text';
@@ -9,12 +9,15 @@ import { Touchable } from './touchable';
 /** Five labels fit a 320-point screen up to this scale. */
 const LABEL_MAXIMUM_SCALE = 1.4;
 
+/** VoiceOver says "tab, 1 of 5" only inside the tabbar trait, which Android rejects. */
+const BAR_ROLE: ViewProps = Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
+
 /** Use as `tabBar={(props) => <TabBar {...props} />}`. It reads each screen's `title` and `tabBarIcon`. */
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, SPACING.xs) }]}>
+    <View {...BAR_ROLE} style={[styles.bar, { paddingBottom: Math.max(insets.bottom, SPACING.xs) }]}>
       {state.routes.map((route, index) => {
         const { title = route.name, tabBarIcon, tabBarAccessibilityLabel } = descriptors[route.key]?.options ?? {};
         const isFocused = index === state.index;

@@ -29,6 +29,8 @@ export function useHorizontalDrag(onDrag: (fraction: number) => void): ViewProps
     },
     onMoveShouldSetResponderCapture: ({ nativeEvent: { pageX, pageY } }) =>
       Math.abs(pageX - start.current.pageX) > Math.max(DRAG_THRESHOLD, Math.abs(pageY - start.current.pageY)),
+    // Returning true keeps Android's scroll view from taking a drag that drifts vertically.
+    onResponderGrant: () => true,
     onResponderMove: reportDrag,
     onResponderTerminationRequest: () => false,
   };

@@ -8,6 +8,7 @@ import { SegmentedProgress, type SegmentedProgressProps } from '../components/se
 import { Stack } from '../components/stack';
 import { createStyleHook } from '../theme/theme';
 import { SPACING, TARGET_SIZES } from '../theme/tokens';
+import { useHardwareBack } from './use-hardware-back';
 
 export type ScreenFrameProps = {
   /** A tab's root: the tab bar keeps it clear of the home bar, and `action` goes beside the title. */
@@ -46,6 +47,7 @@ export function ScreenFrame({
 }: ScreenFrameProps & ScrollState): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  useHardwareBack(onBack);
   const bottomInset = isTab ? 0 : insets.bottom;
   const hasTopBar = !isTab && Boolean(onBack ?? onClose ?? action);
   return (

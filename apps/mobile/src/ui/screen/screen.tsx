@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { useRef, type ReactElement, type ReactNode, type Ref, type RefObject } from 'react';
 import {
   FlatList,
   RefreshControl,
@@ -13,6 +13,7 @@ import { useTheme } from '../theme/theme';
 import { SPACING } from '../theme/tokens';
 import { ScreenFrame, type ScreenFrameProps } from './screen-frame';
 import { ScreenHeading, type ScreenHeadingProps } from './screen-heading';
+import { useFocusedFieldScrolling } from './use-focused-field-scrolling';
 import { useScrollEdges } from './use-scroll-edges';
 
 type Refresh = { isRefreshing: boolean; onRefresh(): void };
@@ -38,7 +39,7 @@ export type ScreenProps = CommonProps & {
   hero?: ReactNode;
   /** Content above the title, such as a rounded `Illustration`. */
   header?: ReactNode;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
 };
 
 /** A scrolling screen, whose children are one card gap apart. */
@@ -49,14 +50,17 @@ export function Screen({
   hero,
   header,
   refresh,
-  scrollRef,
+  scrollRef: providedScrollRef,
   footer,
   children,
   ...frame
 }: ScreenProps): ReactElement {
   const { isLargeText } = useTheme();
   const refreshControl = useRefreshControl(refresh);
-  const { scrollProps, ...edges } = useScrollEdges();
+  const { scrollProps, getViewport, ...edges } = useScrollEdges();
+  const ownScrollRef = useRef<ScrollView>(null);
+  const scrollRef = providedScrollRef ?? ownScrollRef;
+  const contentRef = useFocusedFieldScrolling(scrollRef, getViewport);
   // At large text sizes a fixed footer would leave no room for the content, so it scrolls with it.
   return (
     <ScreenFrame
@@ -68,6 +72,7 @@ export function Screen({
     >
       <ScrollView
         ref={scrollRef}
+        innerViewRef={contentRef}
         {...scrollProps}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"

@@ -1,8 +1,15 @@
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import type { ScrollViewProps } from 'react-native';
 import { SPACING } from '../theme/tokens';
 
-type ScrollEdges = { hasContentAbove: boolean; hasContentBelow: boolean; scrollProps: ScrollViewProps };
+export type Viewport = { offset: number; viewHeight: number };
+
+type ScrollEdges = {
+  hasContentAbove: boolean;
+  hasContentBelow: boolean;
+  scrollProps: ScrollViewProps;
+  getViewport(): Viewport;
+};
 
 /** Content that is hidden by less than this is only padding. */
 const EDGE_TOLERANCE = SPACING.lg;
@@ -23,6 +30,7 @@ export function useScrollEdges(): ScrollEdges {
   return {
     hasContentAbove,
     hasContentBelow,
+    getViewport: useCallback(() => metrics.current, []),
     scrollProps: {
       scrollEventThrottle: SCROLL_EVENT_INTERVAL_MS,
       onScroll: ({ nativeEvent }) => updateMetrics({ offset: nativeEvent.contentOffset.y }),

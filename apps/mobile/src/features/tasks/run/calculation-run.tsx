@@ -6,7 +6,7 @@ import {
 } from '@daymark/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { createStyleHook, RADII, Text, useAnnouncement } from '../../../ui';
+import { createStyleHook, RADII, Text, useImmediateAnnouncement } from '../../../ui';
 import { ProgressBar } from './progress-bar';
 import { TapBoard, type TargetProps } from './tap-board';
 import { useRunState, type RunProps } from './use-run-state';
@@ -30,7 +30,7 @@ function Sum({ runner }: RunProps<CalculationState>): ReactElement {
   const itemNumber = useRunState(runner, getCalculationItemIndex) + 1;
   const itemCount = useRunState(runner, (state) => state.items.length);
   const sum = useRunState(runner, (state) => getCalculationItem(state).addends.join(' + '));
-  useAnnouncement(sum);
+  useImmediateAnnouncement(sum);
   return (
     <>
       <ProgressBar accessibilityLabel="Sums" value={itemNumber} total={itemCount} />

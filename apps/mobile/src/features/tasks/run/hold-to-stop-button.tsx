@@ -21,6 +21,8 @@ export function HoldToStopButton({ onHold }: { onHold(): void }): ReactElement {
       aria-label={LABEL}
       accessibilityActions={[{ name: 'activate' }]}
       onAccessibilityAction={handleHold}
+      // VoiceOver's double tap does not send the activate action.
+      onAccessibilityTap={handleHold}
       delayLongPress={HOLD_DURATION_MS}
       onLongPress={handleHold}
       style={styles.button}

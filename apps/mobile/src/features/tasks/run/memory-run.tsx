@@ -7,7 +7,7 @@ import {
 } from '@daymark/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { createStyleHook, RADII, Row, useAnnouncement } from '../../../ui';
+import { createStyleHook, RADII, Row, useImmediateAnnouncement } from '../../../ui';
 import { CenteredMessage } from '../centered-message';
 import { TapBoard, type TargetProps } from './tap-board';
 import { useRunState, type RunProps } from './use-run-state';
@@ -41,7 +41,7 @@ function Cell({ runner, target, isPressed }: TargetProps<MemoryState>): ReactEle
   const styles = useStyles();
   const isLit = useRunState(runner, (state) => getMemoryPlayback(state).litCell === target);
   const isActive = useRunState(runner, (state) => isPressed && getPhase(state) !== 'playback');
-  useAnnouncement(isLit ? getCellLabel(target) : null);
+  useImmediateAnnouncement(isLit ? getCellLabel(target) : null);
   return (
     <View style={[styles.cell, (isLit || isActive) && styles.activeCell]}>
       {isLit && <View style={styles.litMark} />}

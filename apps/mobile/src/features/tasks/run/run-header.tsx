@@ -11,7 +11,7 @@ import {
   TARGET_SIZES,
   Text,
   Touchable,
-  useAnnouncement,
+  useImmediateAnnouncement,
   useSinglePress,
 } from '../../../ui';
 
@@ -59,7 +59,7 @@ export function RunHeader({ title, subtitle, onStop }: RunHeaderProps): ReactEle
  */
 export function StopQuestion({ onConfirm, onCancel }: { onConfirm(): void; onCancel(): void }): ReactElement {
   const styles = useStyles();
-  useAnnouncement('Stop now?');
+  useImmediateAnnouncement('Stop now?');
   return (
     <Row gap="sm" style={styles.header}>
       <Text variant="label" maximumScale={1} style={styles.fill}>

@@ -2,7 +2,7 @@ import { TASK_NAMES, type TaskType } from '@daymark/domain';
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
 import { usePlatform } from '../../../platform/ports/platform-context';
-import { ScreenFrame, Text, useAnnouncement } from '../../../ui';
+import { ScreenFrame, Text, useImmediateAnnouncement } from '../../../ui';
 import { CenteredMessage } from '../centered-message';
 import type { TaskRunner } from '../session/task-runner';
 import type { RunContext, TaskStep } from '../session/task-session';
@@ -36,7 +36,7 @@ function getSubtitle(taskType: TaskType, { isPractice, handTurn }: RunContext): 
 
 function Countdown({ taskType, remainingSec }: { taskType: TaskType; remainingSec: number }): ReactElement {
   const isWalk = taskType === 'walk';
-  useAnnouncement(isWalk ? null : String(remainingSec));
+  useImmediateAnnouncement(isWalk ? null : String(remainingSec));
   return (
     <CenteredMessage
       title={isWalk ? 'Pocket your phone' : 'Get ready'}
