@@ -46,6 +46,8 @@ export function markRecordsUploaded(store: AccountStore): void {
 export type SeedOptions = {
   /** Defaults to today. */
   joinDate?: string;
+  /** Defaults to true. */
+  isSetupComplete?: boolean;
   profile?: Partial<Profile>;
   account?: Partial<Account>;
   content?: Partial<StudyContent>;
@@ -53,7 +55,7 @@ export type SeedOptions = {
 
 /** Stores an enrolled, signed-in participant on the phone without a server, and returns its store. */
 export async function seedAccount(platform: DataPlatform, options: SeedOptions = {}): Promise<AccountStore> {
-  const { joinDate = platform.clock.getLocalNow().date } = options;
+  const { joinDate = platform.clock.getLocalNow().date, isSetupComplete = true } = options;
   const account: Account = {
     accountId: 'account',
     email: 'participant@example.org',
@@ -82,7 +84,7 @@ export async function seedAccount(platform: DataPlatform, options: SeedOptions =
   saveStudyContent(store, content, platform.device.appVersion);
   saveProfile(store, { ...DEFAULT_PROFILE, timezone: platform.clock.getTimeZone(), ...options.profile });
   markRecordsUploaded(store);
-  completeSetup(store);
+  if (isSetupComplete) completeSetup(store);
   await saveSession(platform, { accountId: account.accountId, sessionToken: `token-${account.accountId}` });
   return store;
 }
