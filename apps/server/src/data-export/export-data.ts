@@ -1,4 +1,4 @@
-import { mkdir, mkdtemp, readdir, rename, rm, writeFile } from 'node:fs/promises';
+import { chmod, mkdir, readdir, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { Database, Queryable } from '../database/database';
 import { readSnapshot } from '../database/snapshot';
@@ -53,17 +53,22 @@ async function writeFiles(snapshot: Queryable, directory: string, options: Expor
   return resources;
 }
 
-/** Writes one snapshot to `directory`, which only its owner can read. It gets every file or none. */
+/** Writes one snapshot to `directory`, which only its owner can read. Files appear once all are complete. */
 export async function exportData(database: Database, directory: string, options: ExportOptions): Promise<Resource[]> {
   await assertValidFilter(database, options.filter);
   await mkdir(directory, { recursive: true });
   if ((await readdir(directory)).length > 0) throw new Error(`${directory} must be empty or not exist`);
   await options.onStart();
 
-  const partialDirectory = await mkdtemp(`${directory}.partial-`);
+  await chmod(directory, 0o700);
+  // This is inside `directory`, which can be the mount point of an encrypted volume.
+  const partialDirectory = path.join(directory, 'incomplete');
+  await mkdir(partialDirectory);
   try {
     const resources = await readSnapshot(database, (snapshot) => writeFiles(snapshot, partialDirectory, options));
-    await rename(partialDirectory, directory);
+    for (const fileName of [...resources.map((resource) => resource.path), CODEBOOK_FILE_NAME]) {
+      await rename(path.join(partialDirectory, fileName), path.join(directory, fileName));
+    }
     return resources;
   } finally {
     await rm(partialDirectory, { recursive: true, force: true });
