@@ -89,6 +89,10 @@ describe('a crisis query', () => {
     expect(interpret('poison to kill myself').clauses).toEqual([]);
   });
 
+  it('is assumed from a word about death, which still leaves the search as it is', () => {
+    expect(interpret('die from fatigue')).toMatchObject({ isCrisis: true, topicWeights: [{ topic: 'fatigue' }] });
+  });
+
   it('keeps its other topics, after support', () => {
     expect(listTopics('so tired, want to die')).toEqual(['crisis', 'fatigue']);
   });

@@ -1,4 +1,4 @@
-import { CRISIS_TOPIC, isCrisisText } from './crisis';
+import { CRISIS_TOPIC, hasDeathWord, isCrisisText } from './crisis';
 import { matchPhrases, type PhraseMatch } from './phrase-matching';
 import type { SpellChecker } from './spelling';
 import { getQueryKey, type VocabularyIndex } from './vocabulary';
@@ -27,6 +27,7 @@ type TopicWeight = { topic: string; weight: number };
 export type LibraryQuery = {
   /** The text that was searched for, if it differs from the typed text by a spelling correction. */
   correctedText: string | null;
+  /** Whether 988 comes first. */
   isCrisis: boolean;
   clauses: QueryClause[];
   /** Whether the query has a word that is not in the vocabulary, as the title of a particular page would. */
@@ -92,7 +93,7 @@ function weighIdeas(
   return { ideas, topicWeights: [{ topic: conditionPhrase.topic, weight: CONDITION_TOPIC_WEIGHT }] };
 }
 
-/** A crisis query does not search for its own words, which would find pages on poisons and on dying. */
+/** An explicit crisis query does not search for its own words, which would find pages on poisons and on dying. */
 function limitToSupport(
   crisisTerms: string[],
   topicWeights: TopicWeight[],
@@ -131,11 +132,11 @@ export function interpretQuery(
   const crisisTerms = ideas.flatMap(({ phrases }) =>
     phrases.flatMap(({ topic, term }) => (topic === CRISIS_TOPIC && term ? [term] : [])),
   );
-  const isCrisis = crisisTerms.length > 0 || isCrisisText(text) || isCrisisText(words.join(' '));
+  const isExplicitCrisis = crisisTerms.length > 0 || isCrisisText(text) || isCrisisText(words.join(' '));
   return {
     correctedText,
-    isCrisis,
-    isSpecific: !isCrisis && ideas.some(({ phrases }) => phrases.length === 0),
-    ...(isCrisis ? limitToSupport(crisisTerms, topicWeights) : { clauses, topicWeights }),
+    isCrisis: isExplicitCrisis || hasDeathWord(text),
+    isSpecific: !isExplicitCrisis && ideas.some(({ phrases }) => phrases.length === 0),
+    ...(isExplicitCrisis ? limitToSupport(crisisTerms, topicWeights) : { clauses, topicWeights }),
   };
 }
