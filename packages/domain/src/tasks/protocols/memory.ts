@@ -1,4 +1,4 @@
-import { createSeededRandom, drawInteger } from '../../seeded-random';
+import { createSeededRandom, drawInteger, type RandomGenerator } from '../../seeded-random';
 import type { TapEvent } from '../task-events';
 import { replayTaskEvents, type RunSettings, type RunState, type TaskProtocol } from './task-protocol';
 
@@ -23,13 +23,21 @@ export type MemoryState = RunState & {
   longestLength: number;
 };
 
-function generateSequence(seed: number, roundIndex: number, length: number): number[] {
-  const random = createSeededRandom(seed + roundIndex);
+function drawSequence(random: RandomGenerator, length: number): number[] {
   const sequence = [drawInteger(random, MEMORY_CELL_COUNT)];
   while (sequence.length < length) {
     // An offset of 1 to 8 cells excludes the previous cell.
     sequence.push((sequence.at(-1)! + 1 + drawInteger(random, MEMORY_CELL_COUNT - 1)) % MEMORY_CELL_COUNT);
   }
+  return sequence;
+}
+
+/** Returns the sequence of the next round, which differs from that of the last one. */
+function generateNextSequence({ settings, sequences, longestLength }: MemoryState): number[] {
+  const random = createSeededRandom(settings.seed + sequences.length);
+  const length = Math.max(INITIAL_LENGTH, longestLength + 1);
+  let sequence = drawSequence(random, length);
+  while (sequence.join() === sequences.at(-1)?.join()) sequence = drawSequence(random, length);
   return sequence;
 }
 
@@ -57,10 +65,9 @@ export function getMemoryPlayback(state: MemoryState): { shownCount: number; lit
 }
 
 function startRound(state: MemoryState, startMs: number): MemoryState {
-  const length = Math.max(INITIAL_LENGTH, state.longestLength + 1);
   return {
     ...state,
-    sequences: [...state.sequences, generateSequence(state.settings.seed, state.sequences.length, length)],
+    sequences: [...state.sequences, generateNextSequence(state)],
     playbackStartMs: startMs + LEAD_IN_MS,
     recalledCount: 0,
     feedback: null,

@@ -44,8 +44,9 @@ function hasMovedEveryPeg({ moveCount, holeIndexes }: PegState): boolean {
   return moveCount === 2 * holeIndexes.length;
 }
 
-function getDeadlineMs(state: PegState): number {
-  return (state.startMs ?? 0) + TIME_LIMIT_MS;
+/** Returns Infinity until a peg has been touched. */
+function getDeadlineMs({ startMs }: PegState): number {
+  return (startMs ?? Infinity) + TIME_LIMIT_MS;
 }
 
 /** Returns where a peg that is released at `point` stays, or null if it is dropped. */
@@ -81,7 +82,7 @@ export const PEG_PROTOCOL: TaskProtocol<PegState> = {
     const nextState = event.type === 'drag' ? applyDrag(state, event) : state;
     return { ...nextState, isFinished: hasMovedEveryPeg(nextState) || nextState.nowMs >= getDeadlineMs(nextState) };
   },
-  getNextTimerMs: getDeadlineMs,
+  getNextTimerMs: (state) => (state.startMs === null ? null : getDeadlineMs(state)),
   score(events, settings) {
     const state = replayTaskEvents(PEG_PROTOCOL, events, settings);
     const durationMs = hasMovedEveryPeg(state) ? state.lastMoveMs - (state.startMs ?? 0) : TIME_LIMIT_MS;

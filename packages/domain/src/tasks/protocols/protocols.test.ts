@@ -39,6 +39,14 @@ describe('memory', () => {
     expect(sequences[3]).not.toEqual(sequences[2]);
   });
 
+  test('draws again when the new sequence equals the failed one', () => {
+    // The first draws of this seed's first two rounds are equal.
+    const seed = 51;
+    const { sequences } = replayEvents(MEMORY_PROTOCOL, simulateMemoryEvents(seed, 2), seed);
+
+    expect(sequences[1]).not.toEqual(sequences[0]);
+  });
+
   test('never lights a cell twice in a row', () => {
     fc.assert(
       fc.property(seeds, (seed) =>
@@ -158,6 +166,10 @@ describe('peg test', () => {
     const drags = [0, 1].map((pegIndex) => buildDrag(pegIndex, PEG_HOLE_CENTERS[0], [0, 500]));
 
     expect(getScores('peg', drags)).toMatchObject({ moveCount: 1, dropCount: 1 });
+  });
+
+  test('does not run out of time before a peg is touched', () => {
+    expect(replayEvents(PEG_PROTOCOL, [buildTimer(400_000)]).isFinished).toBe(false);
   });
 
   test('ends 300 s after the first touch, with the limit as the score', () => {

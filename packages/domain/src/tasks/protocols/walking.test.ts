@@ -16,6 +16,13 @@ const walkDuring =
       ? simulateWalkingSample(timeMs)
       : simulateStandingSample(timeMs);
 
+/** Walks for 30 s, and loses the last `gapMs` of samples in each `periodMs`. */
+const simulateWalkWithGaps = ({ periodMs, gapMs }) =>
+  simulateWalkEvents(30, simulateWalkingSample).map((event) => ({
+    ...event,
+    samples: event.samples.filter(([timeMs]) => timeMs % periodMs < periodMs - gapMs),
+  }));
+
 test('scores the steps, cadence and duration of the walk, without the standing around it', () => {
   const { valid, scores } = scoreWalk(simulateWalkEvents(30, walkDuring([5, 25])));
 
@@ -31,7 +38,14 @@ test('a pause at the turn does not lower the cadence', () => {
   expect(scores.cadenceStepsPerMin).toBeCloseTo(108, -0.5);
 });
 
+test('gaps in the samples do not lower the cadence', () => {
+  const { scores } = scoreWalk(simulateWalkWithGaps({ periodMs: 4000, gapMs: 1000 }));
+
+  expect(scores.cadenceStepsPerMin).toBeCloseTo(108, -0.7);
+});
+
 test.each([
+  ['lowSampleRate', simulateWalkWithGaps({ periodMs: 556, gapMs: 280 })],
   ['tooFewSteps', simulateWalkEvents(10, walkDuring([0, 4]))],
   ['lowSampleRate', simulateWalkEvents(20, simulateWalkingSample, 14)],
   ['sensorUnavailable', simulateWalkEvents(5, simulateWalkingSample, 0)],

@@ -1,4 +1,4 @@
-import { computeMean, computeMedian, computeStandardDeviation } from '../../descriptive-statistics';
+import { computeMean, computeMedian, computeStandardDeviation, computeSum } from '../../descriptive-statistics';
 import { computeIntervals } from '../intervals';
 import { detectSteps } from '../step-detection/detect-steps';
 import type { AccelerometerSample, SamplesEvent, SampleTuple } from '../task-events';
@@ -15,6 +15,8 @@ const STILLNESS_TIMEOUT_MS = 5000;
 const STILLNESS_THRESHOLD_G = 0.04;
 const LIVE_WINDOW_MS = 20_000;
 const PAUSE_INTERVAL_RATIO = 2.5;
+/** A longer gap between two samples can hide a step. */
+const MAXIMUM_SAMPLE_GAP_MS = 250;
 
 export type WalkingState = RunState & {
   timeLimitMs: number;
@@ -65,21 +67,43 @@ function isWalkOver(state: WalkingState): boolean {
   );
 }
 
-function scoreSteps(stepTimesMs: number[]): TaskScores {
-  const intervalsMs = computeIntervals(stepTimesMs);
+function listSampleGaps(samples: AccelerometerSample[]): { startMs: number; endMs: number }[] {
+  return samples
+    .slice(1)
+    .map(({ timeMs }, previousIndex) => ({ startMs: samples[previousIndex]!.timeMs, endMs: timeMs }))
+    .filter(({ startMs, endMs }) => endMs - startMs > MAXIMUM_SAMPLE_GAP_MS);
+}
+
+/** Returns the mean interval between steps, without pauses and without intervals that overlap a gap in `samples`. */
+function computeStepTimeMs(stepTimesMs: number[], samples: AccelerometerSample[]): number {
+  const gaps = listSampleGaps(samples);
+  const intervalsMs = computeIntervals(stepTimesMs).filter((_, index) =>
+    gaps.every(({ startMs, endMs }) => endMs <= stepTimesMs[index]! || startMs >= stepTimesMs[index + 1]!),
+  );
   const pauseThresholdMs = PAUSE_INTERVAL_RATIO * computeMedian(intervalsMs);
-  const stepTimeMs = computeMean(intervalsMs.filter((intervalMs) => intervalMs <= pauseThresholdMs));
+  return computeMean(intervalsMs.filter((intervalMs) => intervalMs <= pauseThresholdMs));
+}
+
+function scoreSteps(samples: AccelerometerSample[]): TaskScores {
+  const { stepTimesMs } = detectSteps(samples);
+  const stepTimeMs = computeStepTimeMs(stepTimesMs, samples);
   return {
     stepCount: stepTimesMs.length,
     cadenceStepsPerMin: 60_000 / stepTimeMs,
-    walkDurationSec: (computeMean(intervalsMs) * intervalsMs.length + stepTimeMs) / 1000,
+    walkDurationSec: (computeSum(computeIntervals(stepTimesMs)) + stepTimeMs) / 1000,
   };
 }
 
-export function getWalkInvalidReason({ sampleRateHz = 0, stepCount = 0 }: TaskScores): InvalidReason | null {
+export function getWalkInvalidReason({
+  sampleRateHz = 0,
+  stepCount = 0,
+  cadenceStepsPerMin,
+}: TaskScores): InvalidReason | null {
   if (sampleRateHz === 0) return 'sensorUnavailable';
   if (sampleRateHz < MINIMUM_SAMPLE_RATE_HZ) return 'lowSampleRate';
-  return stepCount < MINIMUM_WALK_STEP_COUNT ? 'tooFewSteps' : null;
+  if (stepCount < MINIMUM_WALK_STEP_COUNT) return 'tooFewSteps';
+  // With enough steps, the cadence is undefined only if every interval overlaps a gap in the samples.
+  return cadenceStepsPerMin === undefined ? 'lowSampleRate' : null;
 }
 
 export const WALKING_PROTOCOL: TaskProtocol<WalkingState> = {
@@ -101,9 +125,8 @@ export const WALKING_PROTOCOL: TaskProtocol<WalkingState> = {
   score(events) {
     const batches = events.filter((event) => event.type === 'samples');
     const samples = batches.flatMap(readSamples);
-    const { stepTimesMs } = detectSteps(samples.filter(({ timeMs }) => timeMs >= 0 && timeMs <= TIME_LIMIT_MS));
     return {
-      ...scoreSteps(stepTimesMs),
+      ...scoreSteps(samples.filter(({ timeMs }) => timeMs >= 0 && timeMs <= TIME_LIMIT_MS)),
       sampleRateHz: computeSampleRateHz(samples.length, batches.at(-1)?.timeMs ?? 0),
     };
   },

@@ -36,6 +36,12 @@ test('counts the same steps when the phone is turned', () => {
   expect(countSteps(samples)).toBe(36);
 });
 
+test('finds the same steps when the samples are out of order', () => {
+  const samples = simulateSamples(20, simulateWalkingSample);
+
+  expect(detectSteps([...samples].reverse())).toEqual(detectSteps(samples));
+});
+
 test('returns step times on the clock of the samples', () => {
   const samples = simulateSamples(20, simulateWalkingSample).map((sample) => ({
     ...sample,

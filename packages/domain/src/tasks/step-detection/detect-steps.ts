@@ -90,8 +90,9 @@ function removeEdgeRinging(bout: number[], signal: Float64Array, magnitude: Floa
   return bout.filter((index) => (index !== bout[0] && index !== bout.at(-1)) || hasPeakNear(index));
 }
 
-/** Finds the steps in `samples`, which are in time order, at any phone orientation. docs/tasks.md gives the method. */
-export function detectSteps(samples: readonly AccelerometerSample[]): { stepTimesMs: number[] } {
+/** Finds the steps in `unsortedSamples`, at any phone orientation. docs/tasks.md gives the method. */
+export function detectSteps(unsortedSamples: readonly AccelerometerSample[]): { stepTimesMs: number[] } {
+  const samples = [...unsortedSamples].sort((first, second) => first.timeMs - second.timeMs);
   const [firstSample] = samples;
   if (!firstSample || samples.length < 2) return { stepTimesMs: [] };
 
