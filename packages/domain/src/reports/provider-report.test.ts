@@ -144,3 +144,11 @@ it('reports sleep in hours and steps with a thousands separator', () => {
   const health = { sleepMinutes: [{ date: getDate(0), value: 450 }], steps: [{ date: getDate(0), value: 12345 }] };
   expect(buildReport({ health }).healthRows).toMatchObject([{ mean: '7.5' }, { mean: '12,345', maximumLabel: '14k' }]);
 });
+
+it('leaves out the steps of today, which are still being counted', () => {
+  const steps = [
+    { date: addDays(REPORT_TODAY, -1), value: 6000 },
+    { date: REPORT_TODAY, value: 200 },
+  ];
+  expect(buildReport({ health: { sleepMinutes: [], steps } }).healthRows).toMatchObject([{ mean: '6,000' }]);
+});

@@ -29,7 +29,7 @@ export const PROVIDER_REPORT_TEXT = {
   title: 'Daymark symptom report',
   noEntries: 'No entries in this date range.',
   noEvents: 'No events logged.',
-  tasksCaption: `Own first ${TASK_SAMPLE_SIZE} results against the latest ${TASK_SAMPLE_SIZE}.`,
+  tasksCaption: `Means of own first and latest, up to ${TASK_SAMPLE_SIZE} each.`,
   tasksNote: 'Higher is better, except peg times. Practice can raise scores.',
   disclaimer: 'Self-reported and not clinically validated.',
   taskDisclaimer: 'Phone tasks are not standard clinical tests.',
@@ -96,7 +96,9 @@ export function buildProviderReport(input: ProviderReportInput): ProviderReport 
     .filter((event) => !event.isDeleted && isInRange(event))
     .sort((first, second) => first.date.localeCompare(second.date));
   const eventLog = summarizeEvents(events.filter(isChartedEvent), range);
-  const healthRows = summarizeHealth(input.health, dates);
+  // Today's steps are still being counted, and would lower the means.
+  const steps = input.health.steps.filter(({ date }) => date < today);
+  const healthRows = summarizeHealth({ ...input.health, steps }, dates);
   const taskRows = summarizeTasks(input.taskHistory, range);
   const thirdDayCount = countThirdDays(dates.length);
 

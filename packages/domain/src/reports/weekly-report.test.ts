@@ -30,6 +30,12 @@ describe('buildWeeklyReport', () => {
     expect(report).toEqual({ status: 'insufficientData', surveyCount: 2, items: [] });
   });
 
+  it('counts a date that is listed twice once', () => {
+    const { weekStart, surveys } = buildInput({ fatigue: [9, 9] });
+    const report = buildWeeklyReport({ weekStart, surveys: [...surveys, ...surveys] });
+    expect(report).toMatchObject({ status: 'insufficientData', surveyCount: 2 });
+  });
+
   it('counts Monday to Sunday only', () => {
     const surveys = buildSurveys('2027-01-03', { fatigue: [10, 5, 5, 5, 5, 5, 5, 5, 10] });
     const report = buildWeeklyReport({ weekStart: WEEK_START, surveys });

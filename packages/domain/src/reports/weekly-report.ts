@@ -33,9 +33,11 @@ export function getWeekRange(weekStart: LocalDate): DateRange {
   return { from: weekStart, to: addDays(weekStart, 6) };
 }
 
+/** Returns one survey per date of the week. */
 function filterWeek(surveys: ScoredSurvey[], weekStart: LocalDate): ScoredSurvey[] {
   const { from, to } = getWeekRange(weekStart);
-  return surveys.filter(({ date }) => from <= date && date <= to);
+  const weekSurveys = surveys.filter(({ date }) => from <= date && date <= to);
+  return [...new Map(weekSurveys.map((survey) => [survey.date, survey])).values()];
 }
 
 function listScores(surveys: ScoredSurvey[], symptomKey: string): number[] {
