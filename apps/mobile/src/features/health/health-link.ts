@@ -8,7 +8,7 @@ export const HEALTH_STORE_NAMES: Record<HealthStoreId, string> = {
   healthConnect: 'Health Connect',
 };
 
-export type ReadOutcome = 'dataFound' | 'noDataFound' | 'denied' | 'failed';
+export type ReadOutcome = 'dataFound' | 'noDataFound' | 'notRequested' | 'denied' | 'failed';
 
 /** `outcome` is that of the latest read, and null before the first. */
 export type TypeLink = { outcome: ReadOutcome | null; lastSuccessDate: LocalDate | null };

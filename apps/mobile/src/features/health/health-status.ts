@@ -5,7 +5,7 @@ import { formatShortDate } from '../../ui';
 import { HEALTH_LINKS, type ReadOutcome } from './health-link';
 import { WALK_WRITE_BACK } from './walk-write-back';
 
-export type LinkStatus = ReadOutcome | 'notRequested' | 'sharingOff' | 'linked' | 'unavailable';
+export type LinkStatus = ReadOutcome | 'sharingOff' | 'linked' | 'unavailable';
 
 export type TypeStatus = { type: HealthStoreType; status: LinkStatus; latestValueText: string | null };
 

@@ -126,6 +126,15 @@ describe('reading the health store', () => {
     expect(phone.listValues('steps')).toHaveLength(30);
   });
 
+  it('shows a linked type as not requested after HealthKit has forgotten the request', async () => {
+    const phone = await createLinkedPhone();
+    phone.healthStore.requestedPermissions.clear();
+
+    await phone.synchronize();
+
+    expect(phone.getStatus('steps')).toBe('notRequested');
+  });
+
   it('does not read a type that Health Connect denies', async () => {
     const phone = await createLinkedPhone('healthConnect');
     phone.healthStore.deniedPermissions.add('sleepMinutes');

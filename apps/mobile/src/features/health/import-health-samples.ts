@@ -55,8 +55,9 @@ export async function importHealthSamples(
   const link = store.values.get(HEALTH_LINKS)[type];
   if (!link) return;
   const permission = await healthStore.getReadPermission(type);
-  if (permission === 'denied' || permission === 'notRequested')
-    return updateTypeLink(store, type, { outcome: 'denied' });
+  if (permission === 'denied' || permission === 'notRequested') {
+    return updateTypeLink(store, type, { outcome: permission });
+  }
 
   const today = store.clock.getLocalNow().date;
   const readRange = getReadRange(link.lastSuccessDate, today);
