@@ -54,6 +54,18 @@ describe('buildComparisons', () => {
     ]);
   });
 
+  it('does not describe a link that rests on one day', () => {
+    const fatigue = buildMetric(FATIGUE, [3, 2, 3, 2, 9, 3, 2, 2, 3, 3, 2, 3]);
+    const heat = buildMetric(HEAT, [0, 0, 0, 0, 1, 0, 0, 0, 0, 0, 0, 0]);
+
+    expect(buildComparisons([fatigue, heat], RANGE)).toMatchObject([
+      {
+        title: 'Fatigue and heat',
+        sentence: 'Heat differed on only 1 of the 12 shared days, so this could be chance.',
+      },
+    ]);
+  });
+
   it('counts only the shared days within the range', () => {
     const metrics = [buildMetric(FATIGUE, SCORES), buildMetric(SLEEP, SCORES)];
 

@@ -4,6 +4,7 @@ import {
   type DateRange,
   isZeroExcluded,
   type MetricKind,
+  MINIMUM_GROUP_DAY_COUNT,
   MINIMUM_SHARED_DAY_COUNT,
 } from '@daymark/domain';
 import { formatList } from '../../../ui/formatters';
@@ -28,14 +29,15 @@ function formatDirection([condition, outcome]: MetricPair, r: number): string {
   );
 }
 
-function listConstantNouns(pair: MetricPair): string[] {
+/** Returns, for each metric, the number of shared days on which it differed from its most frequent value. */
+function countDifferingDays(pair: MetricPair): { noun: string; dayCount: number }[] {
   const dateSets = pair.map(({ completeValues }) => new Set(completeValues.map(({ date }) => date)));
-  return pair
-    .filter(({ completeValues }) => {
-      const sharedValues = completeValues.filter(({ date }) => dateSets.every((dates) => dates.has(date)));
-      return new Set(sharedValues.map(({ value }) => value)).size === 1;
-    })
-    .map(({ wording }) => wording.noun);
+  return pair.map(({ completeValues, wording }) => {
+    const sharedValues = completeValues.filter(({ date }) => dateSets.every((dates) => dates.has(date)));
+    const frequencies = new Map<number, number>();
+    for (const { value } of sharedValues) frequencies.set(value, (frequencies.get(value) ?? 0) + 1);
+    return { noun: wording.noun, dayCount: sharedValues.length - Math.max(...frequencies.values()) };
+  });
 }
 
 function describeCorrelation(pair: MetricPair, correlation: Correlation): Description {
@@ -48,8 +50,10 @@ function describeCorrelation(pair: MetricPair, correlation: Correlation): Descri
       sentence: `${pairText} share ${sharedDayCount} of the ${MINIMUM_SHARED_DAY_COUNT} days needed to compare them.`,
     };
   }
+  const differingDays = countDifferingDays(pair);
   if (correlation.status !== 'ready') {
-    const constantText = capitalizeSentence(formatList(listConstantNouns(pair)));
+    const constantNouns = differingDays.filter(({ dayCount }) => dayCount === 0).map(({ noun }) => noun);
+    const constantText = capitalizeSentence(formatList(constantNouns));
     return {
       title: pairText,
       sentence: `${constantText} stayed the same on all ${sharedDayCount} shared days, so there is nothing to compare.`,
@@ -57,6 +61,15 @@ function describeCorrelation(pair: MetricPair, correlation: Correlation): Descri
   }
   if (!isZeroExcluded(correlation)) {
     return { title: pairText, sentence: 'No clear link in these days. What you see in the chart could be chance.' };
+  }
+  // Fisher's interval is far too narrow when r rests on one or two days.
+  const rareMetric = differingDays.find(({ dayCount }) => dayCount < MINIMUM_GROUP_DAY_COUNT);
+  if (rareMetric) {
+    const daysText = `only ${rareMetric.dayCount} of the ${sharedDayCount} shared days`;
+    return {
+      title: pairText,
+      sentence: capitalizeSentence(`${rareMetric.noun} differed on ${daysText}, so this could be chance.`),
+    };
   }
   const outcomeText = correlation.r > 0 ? outcome.wording.higher : outcome.wording.lower;
   return {
