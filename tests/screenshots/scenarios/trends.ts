@@ -76,6 +76,17 @@ export const scenarios: Scenario[] = [
   },
   {
     route: 'Trends',
+    state: 'failed save',
+    account: 'demo',
+    async run(context) {
+      await openTrends(context);
+      await context.page.evaluate(() => void (window.phone.databaseFiles.isDiskFull = true));
+      await context.press('7 days');
+      await context.waitForText('We couldn’t change the chart');
+    },
+  },
+  {
+    route: 'Trends',
     state: 'picker at its limit',
     account: 'demo',
     run: (context) => openTrends(context, 'Add a metric', 'Brain fog', 'Pain'),

@@ -9,6 +9,7 @@ import { Button } from './button';
 import { InlineError } from './inline-error';
 import { ConfirmDialog } from './sheet';
 import { Text } from './text';
+import { showToast, ToastHost } from './toast';
 
 async function renderComponent(element: ReactElement) {
   const platform = await createTestPlatform();
@@ -78,5 +79,32 @@ test('an inline error is announced', async () => {
 
   expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith('Enter your name.', {
     queue: true,
+  });
+});
+
+describe('an error toast', () => {
+  const MESSAGE = 'We couldn’t save that.';
+
+  async function showErrorToast() {
+    await renderComponent(<ToastHost />);
+    jest.useFakeTimers();
+    act(() => showToast(MESSAGE, 'error'));
+  }
+  afterEach(() => jest.useRealTimers());
+
+  test('does not time out', async () => {
+    await showErrorToast();
+
+    act(() => jest.advanceTimersByTime(60_000));
+
+    expect(screen.getByText(MESSAGE)).toBeOnTheScreen();
+  });
+
+  test('closes when it is dismissed', async () => {
+    await showErrorToast();
+
+    fireEvent.press(screen.getByRole('button', { name: 'Dismiss' }));
+
+    expect(screen.queryByText(MESSAGE)).toBeNull();
   });
 });

@@ -1,12 +1,14 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
+import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { useAnnouncement } from '../accessibility/use-announcement';
 import { createStyleHook, useTheme } from '../theme/theme';
 import { DURATIONS_MS, RADII, SPACING, TARGET_SIZES } from '../theme/tokens';
+import { IconButton } from './button';
 import { Icon } from './icon';
 import { Row } from './stack';
 import { Text } from './text';
@@ -14,20 +16,23 @@ import { Text } from './text';
 const TOAST_ICONS = { success: CircleCheck, info: Info, error: CircleAlert };
 type ToastType = keyof typeof TOAST_ICONS;
 
-/** A passing notice. An error that the participant must act on belongs in an `InlineError`. */
+/** An error stays until it is dismissed. One that belongs to a field or a button goes in an `InlineError`. */
 export function showToast(message: string, type: ToastType = 'success'): void {
-  Toast.show({ type, text1: message });
+  Toast.show({ type, text1: message, autoHide: type !== 'error' });
 }
 
 function ToastBody({ type, message }: { type: ToastType; message?: string }): ReactElement {
   const styles = useStyles();
   useAnnouncement(message);
   return (
-    <Row gap="sm" style={styles.toast}>
+    <Row gap="sm" style={[styles.toast, type === 'error' && styles.dismissibleToast]}>
       <Icon icon={TOAST_ICONS[type]} color="background" size="medium" />
       <Text variant="bodyStrong" color="background">
         {message}
       </Text>
+      {type === 'error' && (
+        <IconButton icon={X} color="background" accessibilityLabel="Dismiss" onPress={() => Toast.hide()} />
+      )}
     </Row>
   );
 }
@@ -61,4 +66,5 @@ const useStyles = createStyleHook(({ colors }) => ({
     backgroundColor: colors.text,
     pointerEvents: 'none',
   },
+  dismissibleToast: { paddingRight: SPACING.xs, pointerEvents: 'auto' },
 }));
