@@ -42,11 +42,6 @@ const SETUP_BUTTONS = {
   NotificationPermission: [],
 };
 const PARTICIPANT_ROUTES = {
-  Home: undefined,
-  Tasks: undefined,
-  Trends: undefined,
-  Library: undefined,
-  More: undefined,
   AccountSettings: undefined,
   Announcements: undefined,
   ChangeEmail: undefined,
@@ -78,6 +73,12 @@ const PARTICIPANT_ROUTES = {
   WeeklyReport: { weekStart: '2027-01-04' },
   WhenToSeekCare: undefined,
   Withdraw: undefined,
+  // A visited tab stays mounted and slows every later query, so the tabs come last.
+  Home: undefined,
+  Tasks: undefined,
+  Trends: undefined,
+  Library: undefined,
+  More: undefined,
 };
 
 function serveConsentDocument(platform) {
