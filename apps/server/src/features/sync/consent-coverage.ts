@@ -1,4 +1,4 @@
-/** One signed consent. `signedAtMs` is by the phone's clock. */
+/** One signed consent. `signedAtMs` is by the phone's clock, but never later than the consent's arrival. */
 export type ConsentPeriod = { studyId: string; version: string; signedAtMs: number; withdrawnAtMs: number | null };
 
 type RecordOrigin = { studyId: string; consentVersion: string; recordedAt: string };

@@ -41,7 +41,8 @@ const selectStates = definePreparedStatement<Omit<UploadState, 'lastSequence'> &
     (
       select coalesce(json_agg(json_build_object(
         'studyId', study_id, 'version', version,
-        'signedAtMs', extract(epoch from signed_at) * 1000, 'withdrawnAtMs', extract(epoch from withdrawn_at) * 1000
+        'signedAtMs', extract(epoch from least(signed_at, received_at)) * 1000,
+        'withdrawnAtMs', extract(epoch from withdrawn_at) * 1000
       )), '[]')
       from consents where participant_id = upload.participant_id
     ) as consents,

@@ -1,3 +1,4 @@
+import { postConsent } from '../../testing/build-consent';
 import { createAccount, enrollParticipant, insertConsent } from '../../testing/enroll-participant';
 import { buildRecord, buildSurveyRecord, downloadTestRecords, uploadTestRecords } from '../../testing/test-records';
 import { startTestServer, type TestServer } from '../../testing/test-server';
@@ -171,6 +172,15 @@ describe('consent', () => {
     await endConsents(participant, 'heat', '2027-02-01T00:00:00Z');
     await insertConsent(server, participant.participantId, { studyId: 'heat', signedAt: '2027-03-01T00:00:00Z' });
     expect(await getStatuses(participant, [buildHeatSurvey({ recordedAt })])).toEqual([expectedStatus]);
+  });
+
+  test('a record is accepted after rejoining with a clock that was ahead', async () => {
+    const participant = await enrollParticipant(server);
+    await insertConsent(server, participant.participantId, { studyId: 'heat' });
+    await endConsents(participant, 'heat', '2027-02-01T00:00:00Z');
+    await postConsent(server, participant, { studyId: 'heat', signedAt: '2027-03-10T23:00:00.000Z' });
+    const record = buildHeatSurvey({ recordedAt: '2027-03-10T17:01:00.000Z' });
+    expect(await getStatuses(participant, [record])).toEqual(['accepted']);
   });
 
   test('a stored record stays a duplicate after its consent has ended', async () => {
