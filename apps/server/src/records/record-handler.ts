@@ -50,6 +50,8 @@ type RecordHandlerDefinition<Type extends RecordType, Table extends RecordTableN
   toPayload(row: Selectable<Tables[Table]>): RecordPayload<Type>;
   /** Called once per upload, with the records that were inserted. */
   afterInsert?(records: SyncRecord<Type>[], context: UploadContext): Promise<void>;
+  /** Called after the inserts, for each record whose id was already stored. `record.raw` has not been validated. */
+  afterDuplicate?(record: SyncRecord<Type>, context: UploadContext): Promise<void>;
   /** Removes what the participant typed, when the account is deleted. */
   eraseFreeText?(transaction: Queryable, participantId: string): Promise<void>;
 };

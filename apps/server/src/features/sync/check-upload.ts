@@ -9,6 +9,8 @@ export type CheckedUpload = {
   context: UploadContext;
   /** The accepted records of each type, with their rows. */
   inserts: Map<RecordStore, { records: SyncRecord[]; rows: object[] }>;
+  /** The valid records whose ids were already stored. */
+  duplicates: ValidRecord[];
   /** One per record, before conflicts are known. */
   results: UploadResult[];
   conflictIds: Set<string | null>;
@@ -34,11 +36,15 @@ export async function checkUpload(
 ): Promise<CheckedUpload> {
   const knownIds = new Set<string | null>(state.storedRecords.map(({ id }) => id));
   const inserts: CheckedUpload['inserts'] = new Map();
+  const duplicates: ValidRecord[] = [];
 
   async function checkRecord(parsed: ParsedRecord, sequence: number): Promise<UploadResult> {
     const { id } = parsed;
     // Checked first, so that a stored record stays a duplicate even if today's rules would reject it.
-    if (knownIds.has(id)) return { id, status: 'duplicate' };
+    if (knownIds.has(id)) {
+      if ('record' in parsed) duplicates.push(parsed);
+      return { id, status: 'duplicate' };
+    }
     try {
       if ('rejection' in parsed) throw parsed.rejection;
       const row = await buildRow(parsed, state.consents, context);
@@ -59,5 +65,5 @@ export async function checkUpload(
   for (const [index, parsed] of records.entries()) results.push(await checkRecord(parsed, firstSequence + index));
   // A retried conflict is a conflict again, since the phone may not have received the first response.
   const conflictIds = new Set(state.storedRecords.filter(({ isConflict }) => isConflict).map(({ id }) => id));
-  return { context, inserts, results, conflictIds };
+  return { context, inserts, duplicates, results, conflictIds };
 }

@@ -53,6 +53,9 @@ export async function storeUploads(
     checkedUploads.set(participantId, await checkUpload(records, state, context));
   }
   for (const store of RECORD_STORES.values()) await insertRecords(transaction, store, checkedUploads);
+  for (const { duplicates, context } of checkedUploads.values()) {
+    for (const { record, store } of duplicates) await store.handler.afterDuplicate?.(record, context);
+  }
   return uploads.map(({ participantId }) => {
     const checkedUpload = checkedUploads.get(participantId);
     return checkedUpload ? getFinalResults(checkedUpload) : null;

@@ -1,5 +1,6 @@
 import { taskRawSchema, taskResultSchema } from '@daymark/contracts';
 import type { TaskRaw } from '@daymark/domain';
+import { sql } from 'kysely';
 import { createInvalidRecordRejection, defineRecordHandler, type RecordHandler } from '../../records/record-handler';
 
 function parseRaw(raw: unknown): TaskRaw {
@@ -44,6 +45,17 @@ const taskResultHandler = defineRecordHandler({
       .filter(({ raw }) => raw !== undefined)
       .map(({ id, raw }) => ({ participantId, taskResultId: id, raw: JSON.stringify(raw) }));
     if (rows.length > 0) await transaction.insertInto('taskRawEvents').values(rows).execute();
+  },
+  // After a restore, a phone that only downloaded the result can upload it before the phone that has its raw events.
+  async afterDuplicate(record, { transaction, participantId }) {
+    const { data: raw } = taskRawSchema.safeParse(record.raw);
+    if (!raw) return;
+    await sql`
+      insert into task_raw_events (participant_id, task_result_id, raw)
+      select participant_id, id, ${JSON.stringify(raw)}::json
+      from task_results where participant_id = ${participantId} and id = ${record.id}
+      on conflict do nothing
+    `.execute(transaction);
   },
 });
 

@@ -53,6 +53,31 @@ describe('upload', () => {
     expect(results).toMatchObject([{ status: 'accepted' }]);
   });
 
+  test('stores the raw events of a result that another phone uploaded without them', async () => {
+    const record = buildTaskRecord();
+    const { participant } = await uploadAsNewParticipant([{ ...record, raw: undefined }]);
+
+    await uploadTestRecords(server, participant, [record]);
+
+    expect(await listRows('taskRawEvents', participant)).toMatchObject([{ taskResultId: record.id, raw: record.raw }]);
+  });
+
+  test.each([{ runs: [] }, { runs: 'none' }])('a duplicate with raw %j leaves the stored raw events', async (raw) => {
+    const record = buildTaskRecord();
+    const { participant } = await uploadAsNewParticipant([record]);
+
+    expect(await uploadTestRecords(server, participant, [{ ...record, raw }])).toMatchObject([{ status: 'duplicate' }]);
+    expect(await listRows('taskRawEvents', participant)).toMatchObject([{ raw: record.raw }]);
+  });
+
+  test('a result with the id of a record of another type is a duplicate', async () => {
+    const report = buildRecord('providerReport', { from: '2027-01-01', to: '2027-01-02' });
+
+    const { results } = await uploadAsNewParticipant([report, buildTaskRecord({}, { id: report.id })]);
+
+    expect(results).toMatchObject([{ status: 'accepted' }, { status: 'duplicate' }]);
+  });
+
   test('rejects malformed raw events by field, and stores the rest of the batch', async () => {
     const { results } = await uploadAsNewParticipant([
       buildTaskRecord({}, { raw: { runs: 'none' } }),
