@@ -60,6 +60,8 @@ export default defineConfig(
     settings: {
       'import/resolver': { typescript: { project: 'tsconfig.json' } },
       'import/ignore': ['node_modules'],
+      // The default of 30 seconds expires during a run, which then resolves every import again.
+      'import/cache': { lifetime: 600 },
       react: { version: '19.2' },
     },
     // tsc reports unresolved imports and unknown exports.
