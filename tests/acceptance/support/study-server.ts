@@ -15,6 +15,9 @@ declare const nodeFetch: typeof fetch;
 /** The server's clock, and the default for each phone: Monday 09:00 in New York. */
 const START_TIME = '2027-01-11T14:00:00.000Z';
 
+/** No week has ended since then, so a launch generates and uploads no weekly reports behind a test's steps. */
+const DEFAULT_SIGNED_AT = '2027-01-11T05:00:00.000Z';
+
 type SignedInOptions = TestPlatformOptions & {
   /** Signs in as this participant, as on a second phone. By default a new participant is enrolled. */
   participant?: ServerModule.TestParticipant;
@@ -50,13 +53,15 @@ export async function startStudyServer() {
   const createPhone = (options: TestPlatformOptions = {}) =>
     createTestPlatform({ now: START_TIME, server: { url, fetch: nodeFetch }, ...options });
 
+  const enrollParticipant = (options?: Parameters<typeof serverModule.enrollParticipant>[1]) =>
+    serverModule.enrollParticipant(server, { signedAt: DEFAULT_SIGNED_AT, ...options });
+
   return {
     ...server,
     url,
     createPhone,
     buildEmail: serverModule.buildEmail,
-    enrollParticipant: (options?: Parameters<typeof serverModule.enrollParticipant>[1]) =>
-      serverModule.enrollParticipant(server, options),
+    enrollParticipant,
     /** Publishes `files`, by path relative to the content directory, as the study team does. */
     publishContent: (files: Record<string, unknown>) => serverModule.publishContentFiles(server, files),
     /** Returns the rows of a SQL statement, with PostgreSQL's column names. */
@@ -64,7 +69,7 @@ export async function startStudyServer() {
       JSON.parse(JSON.stringify((await server.database.pool.query(statement, parameters)).rows)),
     /** Launches the app on Home for a participant who has joined, without going through enrollment. */
     async renderSignedInApp(options: SignedInOptions = {}) {
-      const participant = options.participant ?? (await serverModule.enrollParticipant(server));
+      const participant = options.participant ?? (await enrollParticipant());
       const platform = await createPhone(options);
       await storeSession(platform, participant, options);
       return { ...(await renderApp(platform)), participant };
