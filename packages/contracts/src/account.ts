@@ -29,7 +29,7 @@ export const challengeAnswerSchema = z.object({ challengeId: idSchema, code: cod
 export type ChallengeAnswer = z.infer<typeof challengeAnswerSchema>;
 
 /** The current password, or the answer to a challenge from `POST /account/reauthentication-code`. */
-export const reauthenticationSchema = z.union(
+const reauthenticationSchema = z.union(
   [z.object({ password: currentPasswordSchema }), challengeAnswerSchema],
   'must be { password } or { challengeId, code }',
 );

@@ -70,7 +70,7 @@ export const signatureSchema = z.discriminatedUnion('method', [
 ]);
 export type Signature = z.infer<typeof signatureSchema>;
 
-export const eligibilityAnswersSchema = z.object({
+const eligibilityAnswersSchema = z.object({
   birthDate: localDateSchema,
   usResident: z.boolean(),
   readsEnglish: z.boolean(),
@@ -113,3 +113,8 @@ export const consentRecordSchema = z.object({
   withdrawnAt: timestampSchema.nullable(),
 });
 export type ConsentRecord = z.infer<typeof consentRecordSchema>;
+
+/** Returns the newest consent to `studyId` that has not ended. `consents` are in order of arrival. */
+export function findOpenConsent(consents: ConsentRecord[], studyId: string): ConsentRecord | undefined {
+  return consents.filter((consent) => consent.studyId === studyId && consent.withdrawnAt === null).at(-1);
+}

@@ -5,7 +5,7 @@ import { defineRecordType } from './record-type';
 
 const checklistAnswerSchema = z.enum(CHECKLIST_ANSWERS).nullable();
 
-export const relapseChecklistSchema = z.object({
+const relapseChecklistSchema = z.object({
   lastedOver24Hours: checklistAnswerSchema,
   hasFeverInfectionOrHeat: checklistAnswerSchema,
   is30DaysSinceLast: checklistAnswerSchema,

@@ -44,7 +44,7 @@ export const surveyDefinitionSchema = z.object({
   items: z.array(itemSchema).min(1).max(100),
 }) satisfies z.ZodType<SurveyDefinition>;
 
-export const surveyAnswersSchema = z.record(
+const surveyAnswersSchema = z.record(
   idSchema,
   z.union([
     z.number(),

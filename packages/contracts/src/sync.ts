@@ -8,7 +8,7 @@ export const MAXIMUM_UPLOAD_BYTE_COUNT = 8 * 1024 * 1024;
 /** Body of `POST /sync`. Records are validated one by one, so that a bad one never fails its batch. */
 export const uploadRequestSchema = z.object({ records: z.array(z.unknown()).max(MAXIMUM_UPLOAD_RECORD_COUNT) });
 
-export const uploadResultSchema = z.object({
+const uploadResultSchema = z.object({
   /** Null if the record had no valid id. */
   id: z.string().nullable(),
   status: z.enum(['accepted', 'duplicate', 'conflict', 'rejected']),

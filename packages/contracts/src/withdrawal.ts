@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idSchema, timestampSchema } from './primitives';
 
-export const MAXIMUM_WITHDRAWAL_RECORD_COUNT = 20_000;
+const MAXIMUM_WITHDRAWAL_RECORD_COUNT = 20_000;
 export const MAXIMUM_WITHDRAWAL_BYTE_COUNT = 64 * 1024 * 1024;
 
 /**

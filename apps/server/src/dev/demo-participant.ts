@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { MAIN_STUDY_ID, type ConsentRecord } from '@daymark/contracts';
-import { addDays, toLocalDate } from '@daymark/domain';
+import { findOpenConsent, MAIN_STUDY_ID, type ConsentRecord } from '@daymark/contracts';
+import { addDays, getStartOfDay, toLocalDate } from '@daymark/domain';
 import { hashPassword } from '../features/auth/passwords';
 import { authenticateSession, createSession } from '../features/auth/sessions';
-import { findOpenConsent } from '../features/consent/admission';
 import { listConsentRecords } from '../features/consent/consent-records';
 import { signConsent } from '../features/consent/sign-consent';
 import { findNewestConsentDocument } from '../features/content';
@@ -16,11 +15,11 @@ export const DEMO_DAY_COUNT = 120;
 const DEMO_NAME = 'Demo Participant';
 
 /** Resets the password of an existing account, so that the printed sign-in always works. */
-async function upsertDemoAccount({ database, clock }: Services): Promise<string> {
+async function upsertDemoAccount({ database }: Services, createdAt: Date): Promise<string> {
   const passwordHash = await hashPassword(DEMO_SIGN_IN.password);
   const { id } = await database
     .insertInto('accounts')
-    .values({ email: DEMO_SIGN_IN.email, passwordHash, createdAt: clock.now() })
+    .values({ email: DEMO_SIGN_IN.email, passwordHash, createdAt })
     .onConflict((conflict) => conflict.column('email').doUpdateSet({ passwordHash }))
     .returning('id')
     .executeTakeFirstOrThrow();
@@ -30,15 +29,15 @@ async function upsertDemoAccount({ database, clock }: Services): Promise<string>
 /** Signs the main consent unless one is open, and returns every consent of the demo participant. */
 async function enrollDemoParticipant(services: Services): Promise<ConsentRecord[]> {
   const { database, clock } = services;
-  const { sessionToken } = await createSession(database, await upsertDemoAccount(services), clock.now());
+  const joinedAt = getStartOfDay(addDays(toLocalDate(clock.now()), -DEMO_DAY_COUNT));
+  const { sessionToken } = await createSession(database, await upsertDemoAccount(services, joinedAt), clock.now());
   const session = await authenticateSession(services, sessionToken, { allowsExpired: false });
   const consents = session.participantId ? await listConsentRecords(database, session.participantId) : [];
   if (findOpenConsent(consents, MAIN_STUDY_ID)) return consents;
 
   const document = await findNewestConsentDocument(database, MAIN_STUDY_ID);
   if (!document) throw new Error(`study-content/consents/${MAIN_STUDY_ID} has no consent document`);
-  const firstDate = addDays(toLocalDate(clock.now()), -DEMO_DAY_COUNT);
-  const signedAt = consents.length > 0 ? clock.now() : new Date(`${firstDate}T00:00:00`);
+  const signedAt = consents.length > 0 ? clock.now() : joinedAt;
   const consent = await signConsent({ ...services, clock: { now: () => signedAt } }, session, {
     id: randomUUID(),
     studyId: MAIN_STUDY_ID,

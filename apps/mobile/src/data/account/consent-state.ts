@@ -1,4 +1,5 @@
 import {
+  findOpenConsent,
   MAIN_STUDY_ID,
   type Account,
   type ConsentRecord,
@@ -20,9 +21,8 @@ export const CONSENT_REFUSAL = defineStoredValue<{ error: ErrorDetail; request: 
   null,
 );
 
-/** Returns the newest consent to `studyId` that has not ended. */
 export function findActiveConsent(account: Account | null, studyId: string): ConsentRecord | undefined {
-  return account?.consents.filter((consent) => consent.studyId === studyId && !consent.withdrawnAt).at(-1);
+  return findOpenConsent(account?.consents ?? [], studyId);
 }
 
 /** Returns the confirmed or held consent that covers new records of `studyId`. */

@@ -5,10 +5,10 @@ import { ApiError } from '../../http/api-error';
 export async function lockAccount(
   transaction: Queryable,
   accountId: string,
-): Promise<{ email: string; participantId: string | null }> {
-  const { email } = await transaction
+): Promise<{ email: string; createdAt: Date; participantId: string | null }> {
+  const account = await transaction
     .selectFrom('accounts')
-    .select('email')
+    .select(['email', 'createdAt'])
     .where('id', '=', accountId)
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow(() => new ApiError('participantWithdrawn'));
@@ -18,5 +18,5 @@ export async function lockAccount(
     .where('accountId', '=', accountId)
     .forNoKeyUpdate()
     .executeTakeFirst();
-  return { email, participantId: participant?.id ?? null };
+  return { ...account, participantId: participant?.id ?? null };
 }

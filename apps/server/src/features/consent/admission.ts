@@ -1,4 +1,4 @@
-import { MAIN_STUDY_ID, type ConsentRecord, type ConsentRequest } from '@daymark/contracts';
+import { findOpenConsent, MAIN_STUDY_ID, type ConsentRecord, type ConsentRequest } from '@daymark/contracts';
 import { sql } from 'kysely';
 import type { ParticipantStatus } from '../../database/core-tables';
 import type { Queryable } from '../../database/database';
@@ -7,15 +7,12 @@ import { verifyEligibility } from './consent-validation';
 
 export type Signing = {
   accountId: string;
+  accountCreatedAt: Date;
   request: ConsentRequest;
   /** The signer's earlier consents, in order of arrival. */
   consents: ConsentRecord[];
   now: Date;
 };
-
-export function findOpenConsent(consents: ConsentRecord[], studyId: string): ConsentRecord | undefined {
-  return consents.findLast((consent) => consent.studyId === studyId && consent.withdrawnAt === null);
-}
 
 async function joinMainStudy(transaction: Queryable, { accountId, request, consents, now }: Signing): Promise<string> {
   const withdrawnAt = consents.findLast(({ studyId }) => studyId === MAIN_STUDY_ID)?.withdrawnAt;

@@ -13,6 +13,8 @@ import {
 import { ApiError } from '../../http/api-error';
 
 const MAXIMUM_CLOCK_SKEW_MS = MS_PER_DAY;
+/** A phone deletes a signed form that has no account after this long. */
+const MAXIMUM_SIGN_UP_DELAY_MS = MS_PER_DAY;
 const MAXIMUM_UTC_OFFSET_MS = 14 * MS_PER_HOUR;
 
 /** The cost of rendering grows with the length of the ink, here in multiples of the signature's own size. */
@@ -56,15 +58,20 @@ function assertInkRenderable(strokes: SignatureStroke[]): void {
   throw new ApiError('consentRefused', 'That signature has too many lines. Please sign again, or type your name.');
 }
 
-function assertSigningTimePlausible({ signedAt, signedDate }: ConsentRequest, now: Date): void {
-  const isInFuture = Date.parse(signedAt) > now.getTime() + MAXIMUM_CLOCK_SKEW_MS;
-  if (isInFuture || Math.abs(countDaysBetween(signedAt.slice(0, 10), signedDate)) > 1) {
+type ServerTimes = { now: Date; accountCreatedAt: Date };
+
+/** A phone can hold a form for any length of time, so the lower bound comes from the account's creation. */
+function assertSigningTimePlausible({ signedAt, signedDate }: ConsentRequest, times: ServerTimes): void {
+  const signedAtMs = Date.parse(signedAt);
+  const isTooEarly = signedAtMs < times.accountCreatedAt.getTime() - MAXIMUM_SIGN_UP_DELAY_MS - MAXIMUM_CLOCK_SKEW_MS;
+  const isTooLate = signedAtMs > times.now.getTime() + MAXIMUM_CLOCK_SKEW_MS;
+  if (isTooEarly || isTooLate || Math.abs(countDaysBetween(signedAt.slice(0, 10), signedDate)) > 1) {
     throw new ApiError('consentRefused', "Your phone's date looks wrong. Please correct it and sign again.");
   }
 }
 
 /** Throws `consentRefused` unless the quiz was passed, and the name, signature and time can stand on the form. */
-export function assertConsentComplete(request: ConsentRequest, document: ConsentDocument, now: Date): void {
+export function assertConsentComplete(request: ConsentRequest, document: ConsentDocument, times: ServerTimes): void {
   const { signedName, signature } = request;
   assertQuizPassed(document, request.quizAttempts);
   if (!/\p{L}/u.test(signedName)) throw new ApiError('consentRefused', 'Please enter your full name.');
@@ -72,7 +79,7 @@ export function assertConsentComplete(request: ConsentRequest, document: Consent
   if (isSignatureBlank(signature)) throw new ApiError('consentRefused', 'The signature is blank. Please sign again.');
   if (signature.method === 'typed') assertNamePrintable(signature.text);
   else assertInkRenderable(signature.strokes);
-  assertSigningTimePlausible(request, now);
+  assertSigningTimePlausible(request, times);
 }
 
 /** Returns the request's eligibility answers if they pass on the day of signing. */

@@ -3,7 +3,7 @@ import { FONT_PATHS } from './fonts';
 
 /** Lengths are in points, on US Letter paper. */
 export const MARGIN = 72;
-export const CONTENT_WIDTH = 612 - 2 * MARGIN;
+const CONTENT_WIDTH = 612 - 2 * MARGIN;
 const PANEL_PADDING = 14;
 const FOOTER_Y = 742;
 

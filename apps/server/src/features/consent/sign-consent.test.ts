@@ -118,6 +118,7 @@ describe('joining the main study', () => {
       { signedAt: new Date(Date.parse(TEST_START_TIME) + 2 * MS_PER_DAY).toISOString(), signedDate: '2027-03-12' },
       'consentRefused',
     ],
+    ['a time a month behind', { signedAt: '2027-02-10T17:00:00.000Z', signedDate: '2027-02-10' }, 'consentRefused'],
     ['another content hash', { contentHash: 'a'.repeat(64) }, 'consentOutdated'],
     ['an unpublished version', { version: '99' }, 'consentOutdated'],
     ['a sub-study before the main study', { studyId: 'heat' }, 'consentRequired'],
@@ -128,6 +129,19 @@ describe('joining the main study', () => {
 
     expect(body.error.code).toBe(expectedCode);
     expect((await readAccount(account)).participant).toBeNull();
+  });
+
+  test('is accepted when the phone has held the form for a month', async () => {
+    const account = await createAccount(server);
+    const createdAt = new Date('2027-02-10T17:05:00.000Z');
+    await server.database.updateTable('accounts').set({ createdAt }).where('id', '=', account.accountId).execute();
+
+    const { status } = await postConsent(server, account, {
+      signedAt: '2027-02-10T17:00:00.000Z',
+      signedDate: '2027-02-10',
+    });
+
+    expect(status).toBe(200);
   });
 
   test('is refused if the last answer to a question is wrong', async () => {

@@ -1,4 +1,4 @@
-import type { ConsentRecord, ConsentRequest } from '@daymark/contracts';
+import { findOpenConsent, type ConsentRecord, type ConsentRequest } from '@daymark/contracts';
 import { PARTICIPANT_ACTOR, writeAuditEntry } from '../../audit/audit-log';
 import type { Queryable } from '../../database/database';
 import { ApiError } from '../../http/api-error';
@@ -6,7 +6,7 @@ import { enqueueJob } from '../../jobs/job';
 import type { Services } from '../../services';
 import { lockAccount } from '../auth/account-lock';
 import { assertSessionActive, type AccountSession } from '../auth/sessions';
-import { admitParticipant, findOpenConsent, type Signing } from './admission';
+import { admitParticipant, type Signing } from './admission';
 import { getConsentFileKey, getConsentFileUrl } from './consent-files';
 import { listConsentRecords } from './consent-records';
 import { assertConsentComplete } from './consent-validation';
@@ -39,7 +39,7 @@ async function insertConsent(transaction: Queryable, participantId: string, { re
 }
 
 async function storeConsent(transaction: Queryable, signing: Signing, services: Services): Promise<ConsentRecord> {
-  const { request, consents, now } = signing;
+  const { request, consents } = signing;
   const repeatedConsent = consents.find(({ id }) => id === request.id);
   if (repeatedConsent) return repeatedConsent;
 
@@ -59,7 +59,7 @@ async function storeConsent(transaction: Queryable, signing: Signing, services: 
     return openConsent;
   }
   if (laterVersions.some(({ requiresReconsent }) => requiresReconsent)) throw new ApiError('consentOutdated');
-  assertConsentComplete(request, signedVersion.document, now);
+  assertConsentComplete(request, signedVersion.document, signing);
 
   const participantId = await admitParticipant(transaction, signing);
   await insertConsent(transaction, participantId, signing);
@@ -78,9 +78,10 @@ export function signConsent(
 ): Promise<ConsentRecord> {
   const { accountId } = session;
   return services.database.transaction().execute(async (transaction) => {
-    const { participantId } = await lockAccount(transaction, accountId);
+    const { participantId, createdAt: accountCreatedAt } = await lockAccount(transaction, accountId);
     await assertSessionActive(transaction, session);
     const consents = participantId === null ? [] : await listConsentRecords(transaction, participantId);
-    return storeConsent(transaction, { accountId, request, consents, now: services.clock.now() }, services);
+    const signing = { accountId, accountCreatedAt, request, consents, now: services.clock.now() };
+    return storeConsent(transaction, signing, services);
   });
 }
