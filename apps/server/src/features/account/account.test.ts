@@ -13,7 +13,9 @@ import {
 } from '../../testing/test-auth';
 import { buildRecord, buildSurveyRecord, uploadTestRecords } from '../../testing/test-records';
 import { startTestServer, type TestServer } from '../../testing/test-server';
+import { waitForBlockedQueries } from '../../testing/wait-until';
 import { getConsentFileKey } from '../consent/consent-files';
+import { removeAccountRows } from './delete-account';
 import { eraseParticipant } from './erase-participant';
 
 let server: TestServer;
@@ -190,6 +192,29 @@ describe('deleting the account', () => {
 
     expect(await listRows('consents')).toMatchObject([{ withdrawnAt: server.clock.now() }]);
     expect(await listRows('surveyResponses')).toHaveLength(1);
+  });
+
+  test('does not fail a code request for its address that races it', async () => {
+    const { accountId, email } = await createAccount(server);
+    let response;
+
+    await server.database.transaction().execute(async (transaction) => {
+      await removeAccountRows(transaction, { accountId, email });
+      response = server.request('POST', '/auth/code/request', { body: { email, purpose: 'signIn' } });
+      await waitForBlockedQueries(server.database, 1);
+    });
+
+    expect((await response).status).toBe(202);
+  });
+
+  test('removes an address that a change was waiting to confirm', async () => {
+    const account = await enrollWithPassword();
+    const newEmail = buildEmail();
+    await post('/account/email/request', account, { reauthentication: PASSWORD_PROOF, newEmail });
+
+    await deleteAccount(account);
+
+    expect((await readDatabaseText(server.database)).includes(newEmail)).toBe(false);
   });
 
   test('clears every phone', async () => {

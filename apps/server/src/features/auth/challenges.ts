@@ -9,6 +9,7 @@ import type { MailKind } from '../../mail/mail-templates';
 import { enqueueMail } from '../../mail/outbox';
 import { computeHmac, encryptText } from '../../secrets';
 import type { Services } from '../../services';
+import { lockAccount } from './account-lock';
 import { hashPassword } from './passwords';
 import { consumeRateLimit } from './rate-limits';
 
@@ -53,7 +54,14 @@ export async function createChallenge(services: Services, request: ChallengeRequ
   const expiresAt = new Date(createdAt.getTime() + CODE_LIFETIME_MS);
 
   await services.database.transaction().execute(async (transaction) => {
-    const owner = await transaction.selectFrom('accounts').select('id').where('email', '=', email).executeTakeFirst();
+    // The locks keep an account from being deleted before the rows that refer to it are inserted.
+    if (accountId !== undefined) await lockAccount(transaction, accountId);
+    const owner = await transaction
+      .selectFrom('accounts')
+      .select('id')
+      .where('email', '=', email)
+      .forKeyShare()
+      .executeTakeFirst();
     const kind = MAIL_KINDS[purpose][owner ? 'withAccount' : 'withoutAccount'];
     const encryptedCode = MAIL_KINDS_WITHOUT_CODE.includes(kind) ? null : encryptText(services.config.authSecret, code);
     await transaction
@@ -63,7 +71,8 @@ export async function createChallenge(services: Services, request: ChallengeRequ
     await enqueueMail(transaction, {
       kind,
       recipient: email,
-      accountId: owner?.id,
+      // Mail to a new address belongs to the account that asked for it, and is deleted with that account.
+      accountId: owner?.id ?? accountId,
       encryptedCode,
       createdAt,
       expiresAt,
