@@ -1,7 +1,7 @@
 import { MS_PER_DAY, MS_PER_MINUTE } from '@daymark/domain';
 import { createTestPlatform } from '../testing/create-test-platform';
 import { buildSurveyRecord } from '../testing/record-builders';
-import { seedAccount } from '../testing/seed-account';
+import { markRecordsUploaded, seedAccount } from '../testing/seed-account';
 import { getProfile, saveProfile } from './account/profile';
 import { listSurveyDefinitions, saveStudyContent, STUDY_CONTENT } from './account/study-content';
 import { createApiClient } from './api/api-client';
@@ -9,7 +9,13 @@ import { NetworkError } from './api/api-errors';
 import { defineStoredValue } from './database/value-store';
 import { listRecords } from './records/record-repository';
 import { saveRecord } from './records/save-record';
-import { countPendingRecords, listPendingRecords, listRejectedRecords } from './records/upload-queue';
+import {
+  countPendingRecords,
+  listPendingRecords,
+  listRejectedRecords,
+  markRecordRejected,
+  requeueRejectedRecords,
+} from './records/upload-queue';
 import { startSessionManager } from './session/session-manager';
 import { openAccountStore } from './session/session-storage';
 import { downloadChanges } from './sync/download';
@@ -98,6 +104,18 @@ describe('upload', () => {
     await uploadPendingRecords(store, api);
 
     expect([listRejectedRecords(store), countPendingRecords(store)]).toEqual([[{ record, error }], 0]);
+  });
+
+  test('a rejected edit is not sent again after a newer edit has replaced it', async () => {
+    const { store } = await createPhone();
+    saveProfile(store, { reminderTime: '08:00' });
+    markRecordRejected(store, listPendingRecords(store)[0].id, { code: 'outsideConsent', message: '' });
+    saveProfile(store, { reminderTime: '21:00' });
+    markRecordsUploaded(store);
+
+    requeueRejectedRecords(store);
+
+    expect(listPendingRecords(store)).toEqual([]);
   });
 
   test('a request that gets no response times out', async () => {
@@ -198,6 +216,17 @@ describe('storage', () => {
     const birthDate = defineStoredValue('birthDate', null);
     (await startSessionManager(platform)).enrollmentValues.set(birthDate, '1984-04-18');
     platform.clock.advance(MS_PER_DAY);
+
+    const manager = await startSessionManager(platform);
+
+    expect(manager.enrollmentValues.get(birthDate)).toBeNull();
+  });
+
+  test('an enrollment begun under a clock that was a year ahead is deleted once the clock is corrected', async () => {
+    const platform = await createTestPlatform({ now: '2028-01-11T14:00:00.000Z' });
+    const birthDate = defineStoredValue('birthDate', null);
+    (await startSessionManager(platform)).enrollmentValues.set(birthDate, '1984-04-18');
+    platform.clock.setNow('2027-01-11T14:00:00.000Z');
 
     const manager = await startSessionManager(platform);
 

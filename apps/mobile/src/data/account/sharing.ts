@@ -11,3 +11,7 @@ export function listSharingChanges(store: AccountStore): SharingPreference[] {
   const unsentRecords = records.filter((record) => unsentIds.has(record.id));
   return [...sentRecords, ...unsentRecords].map((record) => record.payload);
 }
+
+export function hasUnsentSharingChange(store: AccountStore): boolean {
+  return listUnsentEdits(store).some((edit) => edit.type === 'sharingPreference');
+}

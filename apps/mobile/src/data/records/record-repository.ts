@@ -55,9 +55,15 @@ export function putRecord(store: AccountStore, record: SyncRecord): void {
   ]);
 }
 
+export function isCurrentRecord(store: AccountStore, record: SyncRecord): boolean {
+  return getRecord(store, record.type, getRecordKey(record))?.id === record.id;
+}
+
 /** Removes `record` from this phone if it is still the current one for its key. */
 export function removeRecord(store: AccountStore, record: SyncRecord): void {
-  const key = getRecordKey(record);
-  if (getRecord(store, record.type, key)?.id !== record.id) return;
-  store.database.write(record.type, 'delete from records where type = ? and key = ?', [record.type, key]);
+  if (!isCurrentRecord(store, record)) return;
+  store.database.write(record.type, 'delete from records where type = ? and key = ?', [
+    record.type,
+    getRecordKey(record),
+  ]);
 }

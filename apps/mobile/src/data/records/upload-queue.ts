@@ -1,6 +1,7 @@
 import { getRecordKey, type ErrorDetail, type SyncRecord } from '@daymark/contracts';
 import type { AccountStore } from '../account-store';
 import { getRawEventsJson } from './raw-events';
+import { isCurrentRecord } from './record-repository';
 
 const TOPIC = 'uploadQueue';
 
@@ -72,7 +73,12 @@ export function listRejectedRecords(store: AccountStore): RejectedRecord[] {
   }));
 }
 
-/** Makes every rejected record pending again. */
+/** Makes the rejected records pending again. One that has since been replaced is dropped, or it would undo that edit. */
 export function requeueRejectedRecords(store: AccountStore): void {
-  store.database.write(TOPIC, 'update upload_queue set rejection = null where rejection is not null');
+  store.database.transact(() => {
+    for (const { record } of listRejectedRecords(store)) {
+      if (!isCurrentRecord(store, record)) dequeueRecord(store, record.id);
+    }
+    store.database.write(TOPIC, 'update upload_queue set rejection = null where rejection is not null');
+  });
 }

@@ -11,11 +11,13 @@ export function clearEnrollment(enrollmentValues: ValueStore): void {
   enrollmentValues.database.transact(() => entries.forEach(({ definition }) => enrollmentValues.delete(definition)));
 }
 
+/** A value dated in the future was written under a wrong clock, and would otherwise outlast the lifetime. */
 export function clearExpiredEnrollment(enrollmentValues: ValueStore, clock: Clock): void {
-  const [oldestEntry] = enrollmentValues.listEntries();
-  if (oldestEntry && clock.getNow().getTime() - Date.parse(oldestEntry.createdAt) >= ENROLLMENT_LIFETIME_MS) {
-    clearEnrollment(enrollmentValues);
-  }
+  const nowMs = clock.getNow().getTime();
+  const isExpired = enrollmentValues
+    .listEntries()
+    .some(({ createdAt }) => Math.abs(nowMs - Date.parse(createdAt)) >= ENROLLMENT_LIFETIME_MS);
+  if (isExpired) clearEnrollment(enrollmentValues);
 }
 
 export function copyEnrollment(enrollmentValues: ValueStore, accountValues: ValueStore): void {

@@ -1,4 +1,5 @@
 import {
+  accountSchema,
   consentRecordSchema,
   MAIN_STUDY_ID,
   withdrawalResponseSchema,
@@ -8,8 +9,8 @@ import {
 } from '@daymark/contracts';
 import type { DataPlatform } from '../../platform/ports/platform';
 import type { AccountStore } from '../account-store';
-import { getCurrentConsent, HELD_CONSENT } from '../account/consent-state';
-import { createApiClient } from '../api/api-client';
+import { findActiveConsent, getCurrentConsent, HELD_CONSENT } from '../account/consent-state';
+import { createApiClient, type ApiClient } from '../api/api-client';
 import { hasErrorCode } from '../api/api-errors';
 import { defineStoredValue, type ValueStore } from '../database/value-store';
 import { attachRawEvents, listPendingRecords } from '../records/upload-queue';
@@ -61,35 +62,54 @@ export function setPendingWithdrawal(
   values.set(PENDING_WITHDRAWALS, withdrawal ? [...otherWithdrawals, withdrawal] : otherWithdrawals);
 }
 
+/**
+ * Posts `request`, and then ends any consent that is still open and was signed before it. `request.consentId` can be
+ * unknown to the server or out of date: the consent was held, or is newer than a restored backup.
+ */
+async function endEnrollment(api: ApiClient, request: WithdrawalRequest): Promise<void> {
+  await api.post('/withdrawal', request, withdrawalResponseSchema).catch((error: unknown) => {
+    if (!hasErrorCode(error, 'notFound', 'consentRequired')) throw error;
+  });
+  const openConsent = findActiveConsent(await api.get('/account', accountSchema), MAIN_STUDY_ID);
+  if (openConsent && openConsent.signedAt <= request.requestedAt) {
+    await api.post('/withdrawal', { ...request, consentId: openConsent.id }, withdrawalResponseSchema);
+  }
+}
+
 async function sendWithdrawal(
   platform: DataPlatform,
-  withdrawal: PendingWithdrawal,
+  { sessionToken, heldConsent, request }: PendingWithdrawal,
 ): Promise<'confirmed' | 'needsSignIn'> {
-  const api = createApiClient(platform, { sessionToken: withdrawal.sessionToken });
+  const api = createApiClient(platform, { sessionToken });
   try {
-    if (withdrawal.heldConsent) {
-      await api.post('/consent', withdrawal.heldConsent, consentRecordSchema).catch((error: unknown) => {
+    if (heldConsent) {
+      await api.post('/consent', heldConsent, consentRecordSchema).catch((error: unknown) => {
         if (!isConsentRefusal(error)) throw error;
       });
     }
-    await api.post('/withdrawal', withdrawal.request, withdrawalResponseSchema);
+    await endEnrollment(api, request);
     return 'confirmed';
   } catch (error) {
     if (hasErrorCode(error, 'sessionInvalid')) return 'needsSignIn';
-    // notFound and consentRequired mean that the consent never reached the server, so there is nothing to end.
-    if (hasErrorCode(error, 'participantWithdrawn', 'notFound', 'consentRequired')) return 'confirmed';
+    // The usual outcome: once the withdrawal has committed, every request with its token gets this code.
+    if (hasErrorCode(error, 'participantWithdrawn')) return 'confirmed';
     throw error;
   }
 }
 
+/** Attempts every withdrawal, also after one has failed, and rejects with the first failure. */
 export async function sendPendingWithdrawals(platform: DataPlatform, values: ValueStore): Promise<void> {
+  const errors: unknown[] = [];
   for (const withdrawal of values.get(PENDING_WITHDRAWALS).filter(({ needsSignIn }) => !needsSignIn)) {
-    const outcome = await sendWithdrawal(platform, withdrawal);
-    if (findPendingWithdrawal(values, withdrawal.accountId)?.sessionToken !== withdrawal.sessionToken) continue;
-    setPendingWithdrawal(
-      values,
-      withdrawal.accountId,
-      outcome === 'confirmed' ? null : { ...withdrawal, needsSignIn: true },
-    );
+    const { accountId, sessionToken } = withdrawal;
+    try {
+      const outcome = await sendWithdrawal(platform, withdrawal);
+      // A sign-in has replaced the token meanwhile, and has requested another run.
+      if (findPendingWithdrawal(values, accountId)?.sessionToken !== sessionToken) continue;
+      setPendingWithdrawal(values, accountId, outcome === 'confirmed' ? null : { ...withdrawal, needsSignIn: true });
+    } catch (error) {
+      errors.push(error);
+    }
   }
+  if (errors.length > 0) throw errors[0];
 }

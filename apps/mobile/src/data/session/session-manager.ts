@@ -26,6 +26,7 @@ export type SessionManager = {
   publicApi: ApiClient;
   /** The enrollment in progress while signed out. It is deleted 24 hours after its first value. */
   enrollmentValues: ValueStore;
+  /** Holds `PENDING_WITHDRAWALS`, which outlives the account's own database. */
   withdrawalValues: ValueStore;
   withdrawalSender: RetryingRunner;
   /** With `isEnrolling`, the enrollment values move to the account; otherwise they are deleted. */
@@ -113,9 +114,9 @@ export async function startSessionManager(platform: DataPlatform): Promise<Sessi
   async function signOut(): Promise<void> {
     const { account } = getState();
     if (!account) return;
-    await endSession(account.session.accountId, 'signedOut');
     // Offline, the token is gone from the phone and expires on the server.
     account.api.post('/auth/logout', {}, emptyResponseSchema).catch(() => {});
+    await endSession(account.session.accountId, 'signedOut');
   }
 
   async function withdrawFromStudy(choice: PendingRecordChoice): Promise<void> {
@@ -123,8 +124,7 @@ export async function startSessionManager(platform: DataPlatform): Promise<Sessi
     if (!account) return;
     const { accountId } = account.session;
     setPendingWithdrawal(withdrawalValues, accountId, buildWithdrawal(account.store, account.session, choice));
-    await endSession(accountId, 'withdrawn');
-    void withdrawalSender.run();
+    await endSession(accountId, 'withdrawn').finally(() => void withdrawalSender.run());
   }
 
   clearExpiredEnrollment(enrollmentValues, platform.clock);
@@ -133,9 +133,8 @@ export async function startSessionManager(platform: DataPlatform): Promise<Sessi
   } else if (savedSession) {
     activateAccount(savedSession, await openAccountStore(platform, savedSession.accountId));
   }
-  const withdrawalSender = createRetryingRunner(platform, async () => {
-    await sendPendingWithdrawals(platform, withdrawalValues);
-  });
+  const withdrawalSender = createRetryingRunner(platform, () => sendPendingWithdrawals(platform, withdrawalValues));
+  // Runs on each return to the foreground, since the app can stay in memory for longer than an enrollment lasts.
   const enrollmentCleaner = createRetryingRunner(platform, async () =>
     clearExpiredEnrollment(enrollmentValues, platform.clock),
   );

@@ -10,8 +10,14 @@ import {
 import type { AccountStore } from '../account-store';
 import type { ApiClient } from '../api/api-client';
 import { defineStoredValue } from '../database/value-store';
-import { listAllRecords, putRecord, removeRecord } from '../records/record-repository';
-import { clearDownloadedMarks, enqueueRecord, listUnsentEdits, markRecordDownloaded } from '../records/upload-queue';
+import { listAllRecords, listRecords, putRecord, removeRecord } from '../records/record-repository';
+import {
+  clearDownloadedMarks,
+  dequeueRecord,
+  enqueueRecord,
+  listUnsentEdits,
+  markRecordDownloaded,
+} from '../records/upload-queue';
 
 type DownloadState = {
   cursor: string;
@@ -31,13 +37,18 @@ function isReadableRecord(envelope: RecordEnvelope): envelope is SyncRecord {
 }
 
 /**
- * Queues every record again after the server has restored a backup. A permission to share is dropped instead,
- * because replaying it could undo a refusal; those in the backup come back with the download.
+ * Queues every record again after the server has restored a backup. Refusals to share go last, because the server
+ * rejects the health values that follow one. A permission to share is dropped, because replaying it could undo a
+ * refusal; those in the backup come back with the download.
  */
 function enqueueAllRecords(store: AccountStore): void {
   clearDownloadedMarks(store);
   for (const record of listAllRecords(store)) {
-    if (record.type === 'sharingPreference' && record.payload.isEnabled) removeRecord(store, record);
+    if (record.type !== 'sharingPreference') enqueueRecord(store, record);
+  }
+  for (const record of listRecords(store, 'sharingPreference')) {
+    dequeueRecord(store, record.id);
+    if (record.payload.isEnabled) removeRecord(store, record);
     else enqueueRecord(store, record);
   }
 }

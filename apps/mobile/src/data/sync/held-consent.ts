@@ -1,12 +1,6 @@
-import {
-  accountSchema,
-  consentRecordSchema,
-  MAIN_STUDY_ID,
-  type Account,
-  type ConsentRequest,
-} from '@daymark/contracts';
+import { accountSchema, consentRecordSchema, type RecordType } from '@daymark/contracts';
 import type { AccountStore } from '../account-store';
-import { ACCOUNT, CONSENT_REFUSAL, findActiveConsent, HELD_CONSENT } from '../account/consent-state';
+import { ACCOUNT, CONSENT_REFUSAL, HELD_CONSENT } from '../account/consent-state';
 import type { ApiClient } from '../api/api-client';
 import { hasErrorCode, type ApiError } from '../api/api-errors';
 import { dequeueRecord, enqueueRecord, listPendingRecords } from '../records/upload-queue';
@@ -23,33 +17,29 @@ export function isConsentRefusal(error: unknown): error is ApiError {
   );
 }
 
-/** The profile is current state, not a dated observation, so it uploads under whichever consent was accepted. */
-function movePendingProfileToConsent(store: AccountStore, consentVersion: string): void {
+/** These are current settings, not dated observations, so they upload under whichever consent was accepted. */
+const SETTING_TYPES: RecordType[] = ['profileField', 'sharingPreference'];
+
+function movePendingSettingsToConsent(store: AccountStore, consentVersion: string): void {
   for (const record of listPendingRecords(store)) {
-    if (record.type !== 'profileField' || record.consentVersion === consentVersion) continue;
+    if (!SETTING_TYPES.includes(record.type) || record.consentVersion === consentVersion) continue;
     dequeueRecord(store, record.id);
     enqueueRecord(store, { ...record, consentVersion });
   }
 }
 
-/** Returns the account once it has an active consent. An account that already has one does not repeat it. */
-async function submitConsent(api: ApiClient, request: ConsentRequest): Promise<Account> {
-  const account = await api.get('/account', accountSchema);
-  if (findActiveConsent(account, MAIN_STUDY_ID)) return account;
-  await api.post('/consent', request, consentRecordSchema);
-  return api.get('/account', accountSchema);
-}
-
+/** For an account that has already signed this version or a later one, the server keeps that consent and adds none. */
 export async function uploadHeldConsent(store: AccountStore, api: ApiClient): Promise<void> {
   const request = store.values.get(HELD_CONSENT);
   if (!request) return;
   try {
-    const account = await submitConsent(api, request);
+    const { version } = await api.post('/consent', request, consentRecordSchema);
+    const account = await api.get('/account', accountSchema);
     store.database.transact(() => {
       store.values.set(ACCOUNT, account);
       store.values.delete(HELD_CONSENT);
       store.values.delete(CONSENT_REFUSAL);
-      movePendingProfileToConsent(store, findActiveConsent(account, MAIN_STUDY_ID)?.version ?? request.version);
+      movePendingSettingsToConsent(store, version);
     });
   } catch (error) {
     if (!isConsentRefusal(error)) throw error;

@@ -5,7 +5,7 @@ import type { DataPlatform } from '../../platform/ports/platform';
 const FIRST_RETRY_DELAYS_MINUTES = [1, 5];
 const LATER_RETRY_DELAY_MINUTES = 30;
 
-export function getRetryDelayMs(failureCount: number): number {
+function getRetryDelayMs(failureCount: number): number {
   return (FIRST_RETRY_DELAYS_MINUTES[failureCount - 1] ?? LATER_RETRY_DELAY_MINUTES) * MS_PER_MINUTE;
 }
 
