@@ -1,7 +1,7 @@
 import { MS_PER_DAY } from '@daymark/domain';
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildSurveyRecord, type RenderedApp } from '../../apps/mobile/src/testing';
-import { saveRecord } from '../../apps/mobile/src/data';
+import { saveRecord, type NewRecord } from '../../apps/mobile/src/data';
 import { submitShortSurvey } from '../../apps/mobile/src/testing/survey-steps';
 import heatConsent from '../../study-content/consents/heat/1.json';
 import mainConsent from '../../study-content/consents/main/1.json';
@@ -11,6 +11,7 @@ import {
   findHeading,
   openConsent,
   readCode,
+  signInWithCode,
   signUpWithCode,
   startJourney,
   waitForHome,
@@ -71,6 +72,13 @@ async function renderAppWithPendingSurvey() {
 async function enterEmailedCode(app: SignedInApp, email = app.participant.email) {
   await screen.findByLabelText('6-digit code');
   await app.type('6-digit code', await readCode({ app, server, email }));
+}
+
+async function confirmDeletion(app: SignedInApp) {
+  await app.press('Email me a code');
+  await enterEmailedCode(app);
+  await app.press('Delete my account');
+  await app.press('Yes, delete it');
 }
 
 describe('withdrawal', () => {
@@ -141,6 +149,21 @@ describe('withdrawal', () => {
 
     await waitForWelcome();
     expect(otherPhone.platform.databaseFiles.listNames()).toEqual(['enrollment', 'withdrawals']);
+  });
+
+  test('someone who has withdrawn deletes the account without joining again', async () => {
+    const app = await server.renderSignedInApp();
+    const { email } = app.participant;
+    await withdrawFromStudy(app);
+    await waitForWithdrawal(app);
+    await screen.findByText('You have left the study');
+    await signInWithCode({ app, server, email });
+
+    await app.press('Delete account');
+    await confirmDeletion(app);
+
+    await waitForWelcome();
+    expect(await server.queryRows('select id from accounts where email = $1', [email])).toEqual([]);
   });
 
   test('field report 19: joining again with the same address gives a new consent and a working account', async () => {
@@ -288,15 +311,42 @@ describe('sub-studies, sharing and the account', () => {
       prepare: (store) => void saveRecord(store, buildSurveyRecord('2027-01-11')),
     });
     await openMoreRow(app, 'Delete account');
-    await app.press('Email me a code');
-    await enterEmailedCode(app);
 
-    await app.press('Delete my account');
-    await app.press('Yes, delete it');
+    await confirmDeletion(app);
 
     await waitForWelcome();
     expect(await server.queryRows('select id from accounts where email = $1', [app.participant.email])).toEqual([]);
     expect(await listSurveys(app)).toHaveLength(1);
+  });
+
+  async function openDeletionWithFailingUpload(record: NewRecord) {
+    const app = await server.renderSignedInApp({
+      prepare(store, { network }) {
+        network.interceptor = async ({ method, path }, forward) =>
+          method === 'POST' && path === '/sync' ? new Response('Bad Gateway', { status: 502 }) : forward();
+        saveRecord(store, record);
+      },
+    });
+    await openMoreRow(app, 'Delete account');
+    return app;
+  }
+
+  test('a survey that cannot be uploaded does not prevent the deletion', async () => {
+    const app = await openDeletionWithFailingUpload(buildSurveyRecord('2027-01-11'));
+
+    await confirmDeletion(app);
+
+    expect(await screen.findByText('Your account is deleted')).toBeOnTheScreen();
+  });
+
+  test('the deletion waits for a refusal to share that cannot be uploaded', async () => {
+    const payload = { key: 'externalResearchers', isEnabled: false, date: '2027-01-11' } as const;
+    const app = await openDeletionWithFailingUpload({ type: 'sharingPreference', payload });
+
+    await confirmDeletion(app);
+
+    await screen.findByText(/can’t reach the study/);
+    expect(await listOpenConsents(app)).toHaveLength(1);
   });
 });
 

@@ -72,6 +72,17 @@ export const scenarios: Scenario[] = [
     run: signIn,
   },
   {
+    route: 'DeleteAccount',
+    state: 'not in the study',
+    account: 'signedOut',
+    prepareServer: ({ server }) => createAccount(server, PARTICIPANT_EMAIL),
+    async run(context) {
+      await signIn(context);
+      await context.press('Delete account');
+      await context.waitForText('What is deleted');
+    },
+  },
+  {
     route: 'AccountLoading',
     state: 'loading',
     ...onSecondPhone,

@@ -1,14 +1,13 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
-import { useTheme } from '../../ui';
+import { useStackOptions } from '../../ui';
 
 const Stack = createNativeStackNavigator();
 
 /** A stack that starts at the first of `screens`. */
 export function EnrollmentStack({ screens }: { screens: Record<string, { component: ComponentType }> }): ReactElement {
-  const { isReduceMotionEnabled } = useTheme();
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, animation: isReduceMotionEnabled ? 'none' : 'default' }}>
+    <Stack.Navigator screenOptions={useStackOptions()}>
       {Object.entries(screens).map(([name, { component }]) => (
         <Stack.Screen key={name} name={name} component={component} />
       ))}

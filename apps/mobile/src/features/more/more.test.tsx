@@ -185,6 +185,16 @@ describe('leaving', () => {
 
     expect(screen.getByText(/First choose whether to send or delete/)).toBeOnTheScreen();
   });
+
+  test('the withdrawal’s confirmation stays open when the app queues a record by itself', async () => {
+    const app = await openMoreRow('Withdraw from study');
+    await app.press('Withdraw');
+
+    app.platform.clock.setTimeZone('America/Los_Angeles');
+    await app.reopen();
+
+    expect(screen.getByRole('button', { name: 'Yes, withdraw' })).toBeOnTheScreen();
+  });
 });
 
 test('Health Connect’s request opens the privacy policy', async () => {

@@ -19,13 +19,15 @@ export function WithdrawScreen(): ReactElement {
   const manager = useSessionManager();
   const { pendingCount } = useLocalQuery(getUploadStatus);
   const [choice, setChoice] = useState<PendingRecordChoice | null>(null);
-  const [isRequested, setIsRequested] = useState(false);
+  const [step, setStep] = useState<'reading' | 'awaitingChoice' | 'confirming'>('reading');
   const isChoiceMissing = pendingCount > 0 && choice === null;
+  // An upload can remove the need for a choice. A record that the app queues by itself does not close the confirmation.
+  if (step === 'awaitingChoice' && !isChoiceMissing) setStep('confirming');
   const withdrawal = useAccountRequest(() => manager.withdraw(choice ?? 'delete'));
 
   function changeChoice(newChoice: PendingRecordChoice): void {
     setChoice(newChoice);
-    setIsRequested(false);
+    setStep('reading');
   }
 
   return (
@@ -37,12 +39,14 @@ export function WithdrawScreen(): ReactElement {
         <>
           <InlineError
             message={
-              isRequested && isChoiceMissing
-                ? 'First choose whether to send or delete what hasn’t been uploaded.'
-                : null
+              step === 'awaitingChoice' ? 'First choose whether to send or delete what hasn’t been uploaded.' : null
             }
           />
-          <Button variant="danger" label="Withdraw" onPress={() => setIsRequested(true)} />
+          <Button
+            variant="danger"
+            label="Withdraw"
+            onPress={() => setStep(isChoiceMissing ? 'awaitingChoice' : 'confirming')}
+          />
         </>
       }
     >
@@ -80,7 +84,7 @@ export function WithdrawScreen(): ReactElement {
       <Note icon={RotateCcw}>You can join again later by signing a new consent.</Note>
       <ConfirmDialog
         isDestructive
-        isVisible={isRequested && !isChoiceMissing}
+        isVisible={step === 'confirming'}
         title="Withdraw now?"
         message="You will be signed out, and we will email you a confirmation. Thank you for taking part."
         confirmLabel="Yes, withdraw"
@@ -88,7 +92,7 @@ export function WithdrawScreen(): ReactElement {
         isBusy={withdrawal.isSending}
         error={withdrawal.errorMessage}
         onConfirm={() => withdrawal.send()}
-        onCancel={() => setIsRequested(false)}
+        onCancel={() => setStep('reading')}
       />
     </Screen>
   );

@@ -1,6 +1,7 @@
 import { checkEligibility, type EligibilityAnswers, type EligibilityCriterion } from '@daymark/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
+import Trash from 'lucide-react-native/icons/trash';
 import { useRef, useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import type { ScrollView } from 'react-native';
@@ -34,7 +35,7 @@ const YES_OR_NO = [
   { value: false, label: 'No' },
 ];
 
-/** The first screen for a signed-in account without a consent, which leaves it by signing out. */
+/** The first screen for a signed-in account without a consent, which can also sign out or be deleted here. */
 export function EligibilityScreen(): ReactElement {
   const navigation = useNavigation();
   const { signOut } = useSessionManager();
@@ -112,6 +113,14 @@ export function EligibilityScreen(): ReactElement {
             {...question}
           />
         ))}
+        {isSignedIn && (
+          <Button
+            variant="inline"
+            icon={Trash}
+            label="Delete account"
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
+        )}
       </Stack>
     </Screen>
   );

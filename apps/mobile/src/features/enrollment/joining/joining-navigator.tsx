@@ -2,6 +2,7 @@ import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { useEnrollmentValues } from '../../../data';
 import { accountScreens } from '../../account';
+import { accountSettingsScreens } from '../../account-settings';
 import { PrivacyPolicyScreen } from '../../study-information';
 import { EnrollmentStack } from '../enrollment-stack';
 import { ConsentScreen } from './consent-screen';
@@ -9,12 +10,14 @@ import { EligibilityScreen } from './eligibility-screen';
 import { listResumedRoutes } from './enrollment-draft';
 import { WelcomeScreen } from './welcome-screen';
 
-const SIGNED_IN_SCREENS = { Eligibility: { component: EligibilityScreen }, Consent: { component: ConsentScreen } };
+const JOINING_SCREENS = { Eligibility: { component: EligibilityScreen }, Consent: { component: ConsentScreen } };
+
+const SIGNED_IN_SCREENS = { ...JOINING_SCREENS, DeleteAccount: accountSettingsScreens.DeleteAccount };
 
 const SIGNED_OUT_SCREENS = {
   Welcome: { component: WelcomeScreen },
   PrivacyPolicy: { component: PrivacyPolicyScreen },
-  ...SIGNED_IN_SCREENS,
+  ...JOINING_SCREENS,
   ...accountScreens,
 };
 
