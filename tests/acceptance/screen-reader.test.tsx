@@ -6,6 +6,8 @@ import dailySurvey from '../../study-content/surveys/daily/1.json';
 import { joinStudy, startJourney } from './support/joining-steps';
 import { startStudyServer, type StudyServer } from './support/study-server';
 
+const SLIDER_COUNT = dailySurvey.items.filter(({ type }) => type === 'slider').length;
+
 let server: StudyServer;
 beforeAll(async () => {
   server = await startStudyServer();
@@ -59,7 +61,7 @@ describe('a screen reader alone can', () => {
     const app = restrictToScreenReader(await server.renderSignedInApp());
     await startSurvey(app);
 
-    for (const _slider of dailySurvey.items.filter(({ type }) => type === 'slider')) {
+    for (let index = 0; index < SLIDER_COUNT; index++) {
       await swipeUpOnSlider();
       await app.press('Next');
     }

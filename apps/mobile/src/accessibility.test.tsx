@@ -211,7 +211,7 @@ describe('the survey', () => {
     const app = await openSurvey();
     const focusedTexts = [];
 
-    for (const _item of dailySurvey.items) {
+    while (focusedTexts.length < dailySurvey.items.length) {
       await app.advanceClock(FOCUS_DELAY_MS);
       focusedTexts.push(getFocusedText());
       await app.press(/^Skip/);

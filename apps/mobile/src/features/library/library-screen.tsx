@@ -4,7 +4,7 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { useEffect, useRef, type ReactElement } from 'react';
 import type { FlatList } from 'react-native';
 import { useLocalQuery } from '../../data';
-import { Button, formatCount, ListScreen, Skeleton } from '../../ui';
+import { Button, formatCount, ListScreen, Note, Skeleton } from '../../ui';
 import { CrisisCard } from './crisis-card';
 import { ResultRow } from './result-row';
 import { ResultsSummary } from './results-summary';
@@ -16,6 +16,9 @@ import { TopicList } from './topic-list';
 import { useCatalog } from './use-catalog';
 import { useLibrarySearch } from './use-library-search';
 import { useSearchFilters } from './use-search-filters';
+
+/** The crisis patterns miss indirect wording, so a query of this many words always shows the number. */
+const SENTENCE_WORD_COUNT = 4;
 
 function describeLibrary(
   { entryCount, isUnreachable }: ReturnType<typeof useCatalog>,
@@ -40,6 +43,7 @@ export function LibraryScreen(): ReactElement {
   const isBrowsing = filters.query === '' && !filters.topic;
   const results = isBrowsing ? undefined : search.results;
   const isCrisis = !isBrowsing && search.isCrisis;
+  const isSentence = filters.query.trim().split(/\s+/).length >= SENTENCE_WORD_COUNT;
   // The crisis card stands for the Lifeline's entry, and replaces the count, the chips and the empty state.
   const entries = (results?.entries ?? []).filter(({ url }) => !isCrisis || url !== CRISIS_ENTRY.url);
 
@@ -72,6 +76,7 @@ export function LibraryScreen(): ReactElement {
         hint={isBrowsing ? describeLibrary(catalog, search.savedEntryCount) : undefined}
       />
       {isCrisis && <CrisisCard />}
+      {!isCrisis && isSentence && <Note>If you’re in crisis, call or text 988 at any hour.</Note>}
       {!isBrowsing && !isCrisis && (
         <TopicChips topics={vocabulary.topics} selectedId={filters.topic} onSelect={controls.setTopic} />
       )}

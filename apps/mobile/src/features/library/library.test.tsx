@@ -152,6 +152,12 @@ describe('a query about suicide', () => {
     expect(app.platform.links.openedUrls).toEqual(['tel:988']);
   });
 
+  it('gives the number for a sentence that no pattern matches', async () => {
+    const app = await openLibrary();
+    await app.searchFor('i wrote a note for my family');
+    expect(screen.getByText(/If you’re in crisis, call or text 988/)).toBeOnTheScreen();
+  });
+
   it('gives the number when the phone cannot send a text', async () => {
     const app = await openLibrary();
     app.platform.links.openExternal = () => Promise.reject(new Error('No app handles sms:'));
