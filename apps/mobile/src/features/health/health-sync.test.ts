@@ -1,4 +1,4 @@
-import type { SharingKey } from '@daymark/contracts';
+import { createHealthSample, type SharingKey } from '@daymark/contracts';
 import { type HealthSampleType, MS_PER_DAY, toLocalDate } from '@daymark/domain';
 import { ACCOUNT, countPendingRecords, listRecords, saveRecord, saveRecords } from '../../data';
 import type { HealthStoreId } from '../../platform/ports/health-store';
@@ -124,6 +124,21 @@ describe('reading the health store', () => {
     await phone.synchronize();
 
     expect(phone.listValues('steps')).toHaveLength(30);
+  });
+
+  it.each([
+    { behavior: 'keeps a finished day', date: '2027-01-10', expectedValue: 3000 },
+    { behavior: 'replaces an unfinished day', date: TODAY, expectedValue: 5000 },
+  ])('$behavior that was read in another time zone', async ({ date, expectedValue }) => {
+    const phone = await createLinkedPhone('healthConnect');
+    await phone.synchronize();
+    const sample = createHealthSample({ type: 'steps', date, value: 3000, source: 'healthConnect' });
+    saveRecord(phone.store, { type: 'healthSample', payload: { ...sample, start: `${date}T00:00:00.000Z` } });
+    phone.healthStore.data.deviceSteps = [{ date, value: 5000 }];
+
+    await phone.synchronize();
+
+    expect(phone.listValues('steps')).toEqual([{ date, value: expectedValue }]);
   });
 
   it('shows a linked type as not requested after HealthKit has forgotten the request', async () => {

@@ -36,10 +36,15 @@ function listCollectableRanges(store: AccountStore, type: HealthStoreType, range
   return ranges;
 }
 
-function saveChangedSamples(store: AccountStore, samples: HealthSample[]): void {
-  const changedSamples = samples.filter(
-    (sample) => getRecord(store, 'healthSample', getHealthSampleKey(sample))?.payload.value !== sample.value,
-  );
+function saveChangedSamples(store: AccountStore, samples: HealthSample[], lastSuccessDate: LocalDate | null): void {
+  const changedSamples = samples.filter((sample) => {
+    const storedSample = getRecord(store, 'healthSample', getHealthSampleKey(sample))?.payload;
+    if (!storedSample) return true;
+    // A change of time zone moves the bounds of every date, and can move a night to another date.
+    const wasFinishedInOtherTimeZone =
+      storedSample.start !== sample.start && lastSuccessDate !== null && sample.date < lastSuccessDate;
+    return storedSample.value !== sample.value && !wasFinishedInOtherTimeZone;
+  });
   saveRecords(
     store,
     changedSamples.map((payload) => ({ type: 'healthSample', payload })),
@@ -75,6 +80,7 @@ export async function importHealthSamples(
     saveChangedSamples(
       store,
       values.map((dailyValue) => createHealthSample({ ...dailyValue, type, source: healthStore.id })),
+      link.lastSuccessDate,
     );
     updateTypeLink(store, type, {
       outcome: values.length > 0 ? 'dataFound' : 'noDataFound',
