@@ -22,11 +22,6 @@ export function fromDayNumber(dayNumber: number): LocalDate {
   return new Date(dayNumber * MS_PER_DAY).toISOString().slice(0, 10);
 }
 
-export function isLocalDate(text: string): boolean {
-  const dayNumber = toDayNumber(text);
-  return /^\d{4}-\d{2}-\d{2}$/.test(text) && Number.isFinite(dayNumber) && fromDayNumber(dayNumber) === text;
-}
-
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
   return fromDayNumber(toDayNumber(date) + dayCount);
 }

@@ -3,7 +3,7 @@ import type { LocalDate } from '../local-date';
 const MONTH_DAY_FORMAT = new Intl.DateTimeFormat('en-US', { month: 'short', day: 'numeric', timeZone: 'UTC' });
 
 /** Shown in place of a value that has no data. */
-export const MISSING_VALUE_TEXT = '–';
+const MISSING_VALUE_TEXT = '–';
 
 export function formatReportMonthDay(date: LocalDate): string {
   return MONTH_DAY_FORMAT.format(new Date(date));

@@ -9,7 +9,7 @@ import {
   type TaskProtocol,
 } from './task-protocol';
 
-export const CALCULATION_ITEM_COUNT = 60;
+const CALCULATION_ITEM_COUNT = 60;
 export const CALCULATION_ANSWERS = Array.from({ length: 15 }, (_, index) => index + 3);
 const PRACTICE_ITEM_COUNT = 5;
 const ITEM_INTERVAL_MS = 3000;

@@ -85,8 +85,8 @@ function findStrideLags(values: Float64Array): number[] {
 }
 
 /**
- * Returns the duration of two steps and how well `axes` repeat after it, or null when `axes` have no period. A stride repeats on every axis even when
- * the left and right steps differ, and the magnitude oscillates twice within it.
+ * Returns the duration of two steps and how well `axes` repeat after it, or null when `axes` have no period.
+ * A stride repeats on every axis even when the left and right steps differ, and the magnitude oscillates twice in it.
  */
 export function estimateStride(axes: Axes): Stride | null {
   const correlations = computeAxisCorrelations(axes);

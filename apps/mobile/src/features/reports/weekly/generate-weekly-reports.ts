@@ -21,7 +21,7 @@ import {
 /** How far the last run got, so that the next one reads only what has changed. */
 type GenerationState = { lastWeekStart: LocalDate | null; surveyPosition: number; reportPosition: number };
 
-export const GENERATION_STATE = defineStoredValue<GenerationState>('weeklyReportGeneration', {
+const GENERATION_STATE = defineStoredValue<GenerationState>('weeklyReportGeneration', {
   lastWeekStart: null,
   surveyPosition: 0,
   reportPosition: 0,
