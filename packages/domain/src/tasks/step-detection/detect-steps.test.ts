@@ -21,6 +21,16 @@ test.each([
   expect(countSteps(samples)).toBe(40);
 });
 
+test('counts the steps of a walk whose second half is much slower', () => {
+  const slowGait = { cadenceStepsPerMin: 66, amplitudeG: 0.05, asymmetry: 0.1 };
+  const samples = simulateSamples(40, (timeMs) =>
+    timeMs < 20_000 ? simulateWalkingSample(timeMs) : simulateWalkingSample(timeMs, slowGait),
+  );
+
+  // 36 fast steps and 22 slow ones, within 1.5.
+  expect(countSteps(samples)).toBeCloseTo(58, -0.5);
+});
+
 test.each([16, 25, 200])('counts the same steps at a sample rate of %d Hz', (sampleRateHz) => {
   expect(countSteps(simulateSamples(20, simulateWalkingSample, sampleRateHz))).toBe(36);
 });

@@ -1,6 +1,7 @@
 import { computeMean, computeMedian } from '../../descriptive-statistics';
 import { computeIntervals } from '../intervals';
 import type { AccelerometerSample } from '../task-events';
+import { findPaceChange, type PaceChange } from './pace-change';
 import {
   computeMagnitude,
   computeMovingRms,
@@ -10,7 +11,7 @@ import {
   resampleAxes,
   type Axes,
 } from './signal';
-import { estimateStride, type Stride } from './stride-time';
+import { estimateStride, RHYTHMIC_CORRELATION, type Stride } from './stride-time';
 
 const GAIT_CUTOFF_HZ = 4;
 const TYPICAL_STRIDE_TIME_SEC = 1.1;
@@ -18,13 +19,14 @@ const TYPICAL_PEAK_THRESHOLD_G = 0.025;
 const RMS_WINDOW_SEC = 3;
 const STEP_RMS_THRESHOLD_RATIO = 0.4;
 const TREMOR_RMS_THRESHOLD_RATIO = 0.15;
-const RHYTHMIC_CORRELATION = 0.15;
 const EDGE_PEAK_RATIO = 0.15;
 const EDGE_PEAK_RADIUS = 0.1 * RESAMPLE_RATE_HZ;
 const MINIMUM_GAP_STEPS = 0.65;
 const MAXIMUM_GAP_STEPS = 2.5;
 const MINIMUM_BOUT_STEP_COUNT = 4;
 const MAXIMUM_STEP_FREQUENCY_HZ = 3.4;
+
+type Magnitudes = { magnitude: Float64Array; unfilteredMagnitude: Float64Array };
 
 /** Keeps 0.5 to 1.5 times `stepFrequencyHz`. The high-pass runs twice, because a limp peaks at the lower edge. */
 function filterStepBand(magnitude: Float64Array, stepFrequencyHz: number): Float64Array {
@@ -90,28 +92,46 @@ function removeEdgeRinging(bout: number[], signal: Float64Array, magnitude: Floa
   return bout.filter((index) => (index !== bout[0] && index !== bout.at(-1)) || hasPeakNear(index));
 }
 
-/** Finds the steps in `unsortedSamples`, at any phone orientation. docs/tasks.md gives the method. */
-export function detectSteps(unsortedSamples: readonly AccelerometerSample[]): { stepTimesMs: number[] } {
-  const samples = [...unsortedSamples].sort((first, second) => first.timeMs - second.timeMs);
-  const [firstSample] = samples;
-  if (!firstSample || samples.length < 2) return { stepTimesMs: [] };
-
-  // Tremor is removed from each axis first, because the magnitude would rectify it into the gait band.
-  const unfilteredAxes = resampleAxes(samples);
-  const axes = unfilteredAxes.map((axis) => filterZeroPhase(axis, 'low', GAIT_CUTOFF_HZ)) as Axes;
-  const stride = estimateStride(axes);
-  if (!stride) return { stepTimesMs: [] };
-
+function findStrideSteps({ magnitude, unfilteredMagnitude }: Magnitudes, stride: Stride): number[] {
   const stepFrequencyHz = 2 / stride.timeSec;
-  const magnitude = computeMagnitude(axes);
   const signal = filterStepBand(magnitude, stepFrequencyHz);
   const stepLength = RESAMPLE_RATE_HZ / stepFrequencyHz;
-  const peakIndexes = findStepPeaks(signal, computeMagnitude(unfilteredAxes), getMinimumPeakG(stride));
-  const stepIndexes = splitIntoBouts(peakIndexes, MAXIMUM_GAP_STEPS * stepLength)
+  const peakIndexes = findStepPeaks(signal, unfilteredMagnitude, getMinimumPeakG(stride));
+  return splitIntoBouts(peakIndexes, MAXIMUM_GAP_STEPS * stepLength)
     .filter((bout) => !isTremor(bout, signal))
     .map((bout) => mergeClosePeaks(bout, signal, MINIMUM_GAP_STEPS * stepLength))
     .map((bout) => removeEdgeRinging(bout, signal, magnitude))
     .filter((bout) => bout.length >= MINIMUM_BOUT_STEP_COUNT)
     .flat();
+}
+
+/** Takes the steps before `middleIndex` from the first stride, and the later ones from the second. */
+function findStepsAcrossPaceChange(magnitudes: Magnitudes, { middleIndex, strides }: PaceChange): number[] {
+  const firstIndexes = findStrideSteps(magnitudes, strides[0]).filter((index) => index < middleIndex);
+  const shorterStepLength = (RESAMPLE_RATE_HZ * Math.min(strides[0].timeSec, strides[1].timeSec)) / 2;
+  // Both strides can find the step nearest to `middleIndex`, at slightly different times.
+  const firstFreeIndex = Math.max(
+    middleIndex - EDGE_PEAK_RADIUS,
+    (firstIndexes.at(-1) ?? 0) + MINIMUM_GAP_STEPS * shorterStepLength,
+  );
+  return [...firstIndexes, ...findStrideSteps(magnitudes, strides[1]).filter((index) => index >= firstFreeIndex)];
+}
+
+function findStepIndexes(unfilteredAxes: Axes): number[] {
+  // Tremor is removed from each axis first, because the magnitude would rectify it into the gait band.
+  const axes = unfilteredAxes.map((axis) => filterZeroPhase(axis, 'low', GAIT_CUTOFF_HZ)) as Axes;
+  const magnitudes = { magnitude: computeMagnitude(axes), unfilteredMagnitude: computeMagnitude(unfilteredAxes) };
+  const paceChange = findPaceChange(axes);
+  if (paceChange) return findStepsAcrossPaceChange(magnitudes, paceChange);
+  const stride = estimateStride(axes);
+  return stride ? findStrideSteps(magnitudes, stride) : [];
+}
+
+/** Finds the steps in `unsortedSamples`, at any phone orientation. docs/tasks.md gives the method. */
+export function detectSteps(unsortedSamples: readonly AccelerometerSample[]): { stepTimesMs: number[] } {
+  const samples = [...unsortedSamples].sort((first, second) => first.timeMs - second.timeMs);
+  const [firstSample] = samples;
+  if (!firstSample || samples.length < 2) return { stepTimesMs: [] };
+  const stepIndexes = findStepIndexes(resampleAxes(samples));
   return { stepTimesMs: stepIndexes.map((index) => firstSample.timeMs + (index * 1000) / RESAMPLE_RATE_HZ) };
 }

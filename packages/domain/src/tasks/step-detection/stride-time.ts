@@ -21,6 +21,9 @@ const SPECTRUM_WINDOW_STRIDES = 1.5;
 const CORRELATION_OFFSET = 0.1;
 const SHORTER_LAG_CORRELATION = { minimum: 0.35, minimumRatio: 0.9 };
 
+/** The least `correlation` of a stride that repeats regularly. */
+export const RHYTHMIC_CORRELATION = 0.15;
+
 export type Stride = { timeSec: number; correlation: number };
 
 /** Divides by the local amplitude, so that one large movement, such as pocketing the phone, cannot outweigh the gait. */
