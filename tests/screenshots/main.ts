@@ -10,6 +10,8 @@ import { EXPORT_DIRECTORY, exportPreview } from './preview-site';
 import { runScenario } from './run-scenario';
 import { loadScenarios, type Scenario } from './scenario';
 import { TIME_ZONE } from './starting-account';
+import { STRIP_FEATURE, STRIP_PIXEL_RATIO, writeStrip } from './strip';
+import { DEFAULT_VARIANT } from './variants';
 
 const OUTPUT_DIRECTORY = 'artifacts/screenshots';
 
@@ -22,9 +24,10 @@ function reportProblem(subject: string, problem: string): void {
 
 async function captureFeature(browser: Browser, feature: string, options: Options): Promise<void> {
   const directory = path.join(OUTPUT_DIRECTORY, feature);
-  const { variants, scenarioPattern } = options;
+  const isStrip = feature === STRIP_FEATURE;
+  const variants = isStrip ? [DEFAULT_VARIANT] : options.variants;
   const scenarios = (await loadScenarios(feature)).filter(({ route, state }) =>
-    scenarioPattern.test(`${route} ${state}`),
+    options.scenarioPattern.test(`${route} ${state}`),
   );
   if (scenarios.length === 0) return;
   await rm(directory, { recursive: true, force: true });
@@ -36,12 +39,14 @@ async function captureFeature(browser: Browser, feature: string, options: Option
     const result = await runScenario(scenario, {
       browser,
       variants,
+      pixelRatio: isStrip ? STRIP_PIXEL_RATIO : 1,
       pathPrefix: path.join(directory, 'screens', name),
     });
     screenshots.push(...result.screenshots);
     for (const problem of new Set(result.problems)) reportProblem(`${feature}/${name}`, problem);
     if (result.problems.length === 0) console.log(`captured ${feature}/${name}`);
   }
+  if (isStrip) return writeStrip(screenshots, path.join(directory, 'screens.png'));
   for (const variant of variants) {
     const variantScreenshots = screenshots.filter((screenshot) => screenshot.variant === variant);
     const sheetPaths = await writeContactSheets(browser, variantScreenshots, path.join(directory, variant.name));

@@ -7,21 +7,31 @@ import { createStartingAccount, TIME_ZONE } from './starting-account';
 import { createSteps } from './steps';
 import { DEFAULT_VARIANT, type Variant } from './variants';
 
-type RunOptions = { browser: Browser; variants: Variant[]; pathPrefix: string };
+type RunOptions = { browser: Browser; variants: Variant[]; pixelRatio: number; pathPrefix: string };
 export type ScenarioResult = { screenshots: Screenshot[]; problems: string[] };
 
 const DEFAULT_NOW = '2027-03-10T18:02:00-05:00';
 const STEP_TIMEOUT_MS = 20_000;
 const LOAD_TIMEOUT_MS = 90_000;
 
-async function openPage(browser: Browser, problems: string[]): Promise<Page> {
+function isExpectedError(text: string, { expectedConsoleError }: Scenario): boolean {
+  // Chromium logs every failed request, and scenarios fail requests on purpose.
+  if (text.startsWith('Failed to load resource')) return true;
+  return expectedConsoleError !== undefined && text.includes(expectedConsoleError);
+}
+
+async function openPage(scenario: Scenario, { browser, pixelRatio }: RunOptions, problems: string[]): Promise<Page> {
   const { width, height } = DEFAULT_VARIANT;
-  const page = await browser.newPage({ viewport: { width, height }, timezoneId: TIME_ZONE, locale: 'en-US' });
+  const page = await browser.newPage({
+    viewport: { width, height },
+    deviceScaleFactor: pixelRatio,
+    timezoneId: TIME_ZONE,
+    locale: 'en-US',
+  });
   page.setDefaultTimeout(STEP_TIMEOUT_MS);
   page.on('pageerror', (error) => problems.push(`Uncaught ${error.stack}`));
   page.on('console', (message) => {
-    // Chromium logs every failed request, and scenarios fail requests on purpose.
-    const isProblem = message.type() === 'error' && !message.text().startsWith('Failed to load resource');
+    const isProblem = message.type() === 'error' && !isExpectedError(message.text(), scenario);
     if (isProblem) problems.push(`console.error: ${message.text()}`);
   });
   // tsx wraps named functions in calls to `__name`, also inside callbacks that `page.evaluate` serializes.
@@ -61,7 +71,7 @@ export async function runScenario(scenario: Scenario, options: RunOptions): Prom
   const result: ScenarioResult = { screenshots: [], problems: [] };
   const server = await startTestServer({ now: scenario.now ?? DEFAULT_NOW });
   const site = await servePreview(server.app.fetch);
-  const page = await openPage(options.browser, result.problems);
+  const page = await openPage(scenario, options, result.problems);
   try {
     const participant = await createStartingAccount(server, scenario.account);
     await reachState(scenario, { ...createSteps(page), page, server, participant }, site.url);

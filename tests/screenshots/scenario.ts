@@ -24,6 +24,8 @@ export type Scenario = {
   account: StartingAccount;
   /** The time on the phone and the server. Defaults to Wednesday 2027-03-10, 18:02 in New York. */
   now?: string;
+  /** Part of the message of an error that the scenario causes on purpose. Any other console error fails it. */
+  expectedConsoleError?: string;
   /** Runs before the phone downloads the account: add records and content here. */
   prepareServer?(context: ScenarioContext): Promise<unknown>;
   /** Runs after that download and before the app starts: set up fakes and intercept requests here. */

@@ -1,4 +1,5 @@
 import type { Scenario, ScenarioContext } from '../scenario';
+import { publishAmendment } from './journeys/amendment';
 
 const openEventLog = ({ press }: ScenarioContext) => press(/^Your event log/);
 
@@ -19,11 +20,7 @@ export const scenarios: Scenario[] = [
     route: 'EventLog',
     state: 'paused',
     account: 'demo',
-    preparePhone: ({ page }) =>
-      page.route('**/account', async (route) => {
-        const account = await (await route.fetch()).json();
-        await route.fulfill({ json: { ...account, reconsentStudyIds: ['main'] } });
-      }),
+    prepareServer: publishAmendment,
     async run(context) {
       await openEventLog(context);
       await context.waitForText('New entries are paused');

@@ -1,5 +1,6 @@
 import type { FakeHealthStore } from '../../../apps/mobile/src/platform/fakes/health-store';
 import type { Scenario, ScenarioContext } from '../scenario';
+import { publishAmendment } from './journeys/amendment';
 
 async function openHealth({ press }: ScenarioContext, ...controlNames: (string | RegExp)[]) {
   for (const name of [/^More/, /^Health data/, ...controlNames]) await press(name);
@@ -44,6 +45,13 @@ export const scenarios: Scenario[] = [
     state: 'store not installed',
     account: 'new',
     preparePhone: prepareStore({ id: 'healthConnect', availability: 'installRequired' }),
+    run: (context) => openHealth(context),
+  },
+  {
+    route: 'Health',
+    state: 'paused',
+    account: 'new',
+    prepareServer: publishAmendment,
     run: (context) => openHealth(context),
   },
   {

@@ -30,6 +30,16 @@ export const scenarios: Scenario[] = [
     },
     run: ({ waitForText }) => waitForText('we will resend'),
   },
+  { route: 'Home', state: 'comparison participant', account: 'comparison' },
+  {
+    route: 'Home',
+    state: 'offline',
+    account: 'new',
+    async run(context) {
+      await context.setConnected(false);
+      await submitAndReturn(context);
+    },
+  },
   { route: 'Home', state: 'draft', account: 'new', run: leaveDraft },
   {
     route: 'Home',

@@ -1,9 +1,9 @@
 import { hashPassword } from '../../../apps/server/src/features/auth/passwords';
 import { insertConsent } from '../../../apps/server/src/testing/enroll-participant';
 import { publishContentFiles } from '../../../apps/server/src/testing/publish-content-files';
-import mainConsent from '../../../study-content/consents/main/1.json';
 import studyInformation from '../../../study-content/study.json';
 import type { Scenario, ScenarioContext } from '../scenario';
+import { publishAmendment } from './journeys/amendment';
 import { submitSurvey } from './survey/steps';
 
 const PASSWORD = 'four ordinary words together';
@@ -51,16 +51,6 @@ const setPassword = async ({ server }: ScenarioContext) =>
     .set({ passwordHash: await hashPassword(PASSWORD) })
     .execute();
 
-const publishAmendment = ({ server }: ScenarioContext) =>
-  publishContentFiles(server, {
-    'consents/main/2.json': {
-      ...mainConsent,
-      version: '2',
-      requiresReconsent: true,
-      changeSummary: 'The study now keeps coded data for ten years.',
-    },
-  });
-
 async function rejectSurvey(context: ScenarioContext) {
   await pressWithPendingSurvey(/^Uploads/)(context);
   const error = {
@@ -91,6 +81,21 @@ export const scenarios: Scenario[] = [
   { route: 'Uploads', state: 'offline', account: 'new', run: pressWithPendingSurvey(/^Uploads/, 'Upload now') },
   { route: 'Uploads', state: 'rejected', account: 'new', run: rejectSurvey },
   { route: 'DataExport', state: 'filled', account: 'new', run: pressFromMore('Export my data') },
+  {
+    route: 'DataExport',
+    state: 'sharing failed',
+    account: 'new',
+    preparePhone: ({ page }) =>
+      page.evaluate(() => void (window.phone.files.writeFile = () => Promise.reject(new Error('disk full')))),
+    run: pressAndWait(['Export my data', 'Save or share'], 'couldn’t make the file'),
+  },
+  {
+    route: 'SubStudies',
+    state: 'paused',
+    account: 'new',
+    prepareServer: publishAmendment,
+    run: pressFromMore('Sub-studies'),
+  },
   { route: 'SubStudies', state: 'open', account: 'new', run: pressFromMore('Sub-studies') },
   {
     route: 'SubStudies',
@@ -134,14 +139,14 @@ export const scenarios: Scenario[] = [
     route: 'Announcements',
     state: 'unread',
     account: 'new',
-    run: pressAndWait([/^Announcements/], 'Welcome to Daymark'),
+    run: pressAndWait([/^Study news/], 'Welcome to Daymark'),
   },
   {
     route: 'Announcements',
     state: 'empty',
     account: 'new',
     prepareServer: ({ server }) => server.database.deleteFrom('announcements').execute(),
-    run: pressAndWait([/^Announcements/], 'No news yet'),
+    run: pressAndWait([/^Study news/], 'No news yet'),
   },
   { route: 'Volunteer', state: 'first use', account: 'new', run: pressFromMore(/^Volunteer/) },
   {

@@ -1,5 +1,6 @@
 import { buildSurveyRecord, uploadTestRecords } from '../../../apps/server/src/testing/test-records';
 import type { Scenario, ScenarioContext } from '../scenario';
+import { publishAmendment } from './journeys/amendment';
 
 const LONG_NAME = 'María de los Ángeles Featherstonehaugh y Fernández de Córdoba';
 const NEXT_MONDAY = '2027-03-15T13:00:00.000Z';
@@ -41,6 +42,27 @@ function buildFirstWeekScenario(state: string, dates: string[]): Scenario {
 export const scenarios: Scenario[] = [
   { route: 'Reports', state: 'list', account: 'demo', run: openReports },
   { route: 'Reports', state: 'first week', account: 'new', run: openReports },
+  {
+    route: 'Reports',
+    state: 'loading',
+    account: 'demo',
+    preparePhone: ({ intercept }) => intercept('/sync', 'pending'),
+    async run(context) {
+      await openReports(context);
+      await context.page.getByRole('progressbar', { name: /^Preparing/ }).waitFor();
+    },
+  },
+  {
+    route: 'Reports',
+    state: 'paused',
+    account: 'demo',
+    now: NEXT_MONDAY,
+    prepareServer: publishAmendment,
+    async run(context) {
+      await openReports(context);
+      await context.waitForText('are paused');
+    },
+  },
   {
     route: 'WeeklyReport',
     state: 'flagged',

@@ -1,5 +1,6 @@
 import { TASK_TYPES } from '@daymark/domain';
 import type { Scenario, ScenarioContext } from '../scenario';
+import { publishAmendment } from './journeys/amendment';
 import {
   askWalkingAid,
   completeTappingHand,
@@ -167,6 +168,13 @@ export const scenarios: Scenario[] = [
       await declineWithReason(context, 'I can’t do this today');
       await context.press('Done');
     },
+  },
+  {
+    route: 'Tasks',
+    state: 'paused',
+    account: 'demo',
+    prepareServer: publishAmendment,
+    run: ({ press }) => press('Tasks'),
   },
   ...introductionScenarios,
   ...runScenarios,
