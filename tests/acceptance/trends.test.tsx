@@ -93,7 +93,7 @@ it('field report 16: sleep that is denied on iOS shows as no data, never as 0 mi
   });
   await waitForSamples(app, [buildStepRow(900)]);
 
-  for (const name of ['Trends', 'Add a metric', 'Sleep', 'Done']) await app.press(name);
+  for (const name of ['Trends', 'Add a measure', 'Sleep', 'Done']) await app.press(name);
 
   expect(screen.getByLabelText('Sleep, No data')).toBeOnTheScreen();
 });

@@ -15,7 +15,7 @@ function uploadSurveys(dayCount: number) {
   };
 }
 
-const chooseMetrics = (...labels: string[]) => [/change metrics/, 'Clear', ...labels, 'Done'];
+const chooseMetrics = (...labels: string[]) => [/change measures/, 'Clear', ...labels, 'Done'];
 
 export const scenarios: Scenario[] = [
   { route: 'Trends', state: 'empty', account: 'new', run: (context) => openTrends(context) },
@@ -38,7 +38,7 @@ export const scenarios: Scenario[] = [
     route: 'Trends',
     state: '7 days with three units',
     account: 'demo',
-    run: (context) => openTrends(context, '7 days', 'Add a metric', 'Steps', 'Done'),
+    run: (context) => openTrends(context, '7 days', 'Add a measure', 'Steps', 'Done'),
   },
   {
     route: 'Trends',
@@ -89,12 +89,12 @@ export const scenarios: Scenario[] = [
     route: 'Trends',
     state: 'picker at its limit',
     account: 'demo',
-    run: (context) => openTrends(context, 'Add a metric', 'Brain fog', 'Pain'),
+    run: (context) => openTrends(context, 'Add a measure', 'Brain fog', 'Pain'),
   },
   {
     route: 'TrendTable',
     state: 'three metrics',
     account: 'demo',
-    run: (context) => openTrends(context, 'Add a metric', 'Steps', 'Done', 'Show as a table'),
+    run: (context) => openTrends(context, 'Add a measure', 'Steps', 'Done', 'Show as a table'),
   },
 ];

@@ -3,6 +3,7 @@ export { ANNOUNCEMENT_DELAY_MS, useAnnouncement, useImmediateAnnouncement } from
 export { DOUBLE_TAP_INTERVAL_MS, useSinglePress } from './accessibility/use-single-press';
 export { Button, IconButton } from './components/button';
 export { Card } from './components/card';
+export { CardLink } from './components/card-link';
 export { Chip } from './components/chip';
 export { ChoiceRow, RadioGroup, type ChoiceOption } from './components/choice';
 export { ContactButton } from './components/contact-button';
@@ -15,7 +16,7 @@ export { DateField, TimeField } from './components/picker-fields';
 export { SectionHeading } from './components/section-heading';
 export { SegmentedControl } from './components/segmented-control';
 export { SegmentedProgress } from './components/segmented-progress';
-export { SeverityCell, WeekRow } from './components/severity-cell';
+export { SeverityBar, SeverityCell, WeekRow } from './components/severity-cell';
 export { SeveritySlider } from './components/severity-slider';
 export { ConfirmDialog, Sheet } from './components/sheet';
 export { Skeleton } from './components/skeleton';

@@ -39,7 +39,7 @@ export function AnnouncementsScreen(): ReactElement {
 
   const emptyState = announcements ? (
     <EmptyState
-      illustration="allDone"
+      illustration="emptyInbox"
       title="No news yet"
       message="When the study team has something to share, it will appear here."
     />
@@ -54,8 +54,8 @@ export function AnnouncementsScreen(): ReactElement {
 
   return (
     <ListScreen
-      title="Announcements"
-      subtitle="News from the study team."
+      title="Study news"
+      subtitle="Announcements from the study team."
       onBack={navigation.goBack}
       refresh={{ isRefreshing: refresh.isSending, onRefresh: () => refresh.send() }}
       list={{

@@ -4,7 +4,7 @@ import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 import { useAccountRequest } from '../../data';
 import { usePlatform } from '../../platform/ports/platform-context';
-import { Button, InlineError, Note, RadioGroup, Screen } from '../../ui';
+import { Button, Illustration, InlineError, Note, RadioGroup, Screen } from '../../ui';
 import { buildCsvExport, buildJsonExport } from './export-files';
 
 const FORMATS = {
@@ -13,8 +13,8 @@ const FORMATS = {
 };
 
 const FORMAT_OPTIONS = [
-  { value: 'csv', label: 'Spreadsheet (CSV)', description: 'Opens in Excel, Numbers or Google Sheets' },
-  { value: 'json', label: 'Complete copy (JSON)', description: 'For other software, with your account details' },
+  { value: 'csv', label: 'Spreadsheet (CSV)', description: 'Opens in Excel or Numbers' },
+  { value: 'json', label: 'Complete copy (JSON)', description: 'Adds your account details' },
 ] as const;
 
 export function DataExportScreen(): ReactElement {
@@ -29,8 +29,9 @@ export function DataExportScreen(): ReactElement {
 
   return (
     <Screen
+      header={<Illustration isRounded name="dataExport" />}
       title="Export my data"
-      subtitle="Your surveys, task results, health values, events and reports, including any that are still waiting to upload."
+      subtitle="A copy of your surveys, tasks, health data, events and reports, uploaded or not."
       onBack={navigation.goBack}
       footer={
         <>

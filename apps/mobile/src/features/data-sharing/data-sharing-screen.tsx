@@ -3,9 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Moon from 'lucide-react-native/icons/moon';
-import PersonStanding from 'lucide-react-native/icons/person-standing';
-import Sun from 'lucide-react-native/icons/sun';
+import Pill from 'lucide-react-native/icons/pill';
 import Thermometer from 'lucide-react-native/icons/thermometer';
+import Timer from 'lucide-react-native/icons/timer';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import {
@@ -24,14 +24,14 @@ const HEALTH_TOGGLES: Toggle[] = [
   { key: 'sleepMinutes', icon: Moon, title: 'Sleep' },
   { key: 'steps', icon: Footprints, title: 'Steps' },
   { key: 'bodyTempC', icon: Thermometer, title: 'Body temperature' },
-  { key: 'vitaminDIntakeMcg', icon: Sun, title: 'Vitamin D intake' },
+  { key: 'vitaminDIntakeMcg', icon: Pill, title: 'Vitamin D intake' },
 ];
 
 const WRITE_BACK_TOGGLE: Toggle = {
   key: 'walkWriteBack',
-  icon: PersonStanding,
-  title: 'Save walking tests',
-  subtitle: 'Adds their steps and duration to your phone’s health app',
+  icon: Timer,
+  title: 'Save my walking tests',
+  subtitle: 'Adds their steps and time to your phone’s health app',
 };
 
 const RESEARCHER_TOGGLE: Toggle = {
@@ -76,8 +76,7 @@ export function DataSharingScreen(): ReactElement {
       <SectionHeading isSubtle title="Read from your phone’s health app" />
       <ToggleGroup toggles={HEALTH_TOGGLES} />
       <Note>
-        A type is read only if your phone allows it too. Any day on which it was off is never read, even if you turn it
-        back on.
+        Your phone must allow each one too. Days when one was off are never read, even if you turn it back on.
       </Note>
       <Button variant="inline" label="See what your phone allows" onPress={() => navigation.navigate('Health')} />
       <SectionHeading isSubtle title="Write to your phone’s health app" />

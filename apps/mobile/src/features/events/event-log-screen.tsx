@@ -44,7 +44,7 @@ export function EventLogScreen(): ReactElement {
       {isPaused && <PausedBanner />}
       {events.length === 0 && (
         <EmptyState
-          illustration="consent"
+          illustration="emptyLog"
           title="No events yet"
           message="Note a new medicine, a fall or a question as it comes up, so you don’t have to remember it at your next visit."
         />

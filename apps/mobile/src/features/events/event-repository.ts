@@ -1,7 +1,7 @@
 import type { LocalDate, LoggedEvent } from '@daymark/domain';
 import { createId, getRecord, listRecords, saveRecord, useLocalQuery, type AccountStore } from '../../data';
 
-export const SAVE_ERROR_TEXT = 'We couldn’t save that. Check that your phone has free space, and try again.';
+export const SAVE_ERROR_TEXT = 'We couldn’t save that. Check that your phone has free storage, and try again.';
 
 export type EventFields = Omit<LoggedEvent, 'eventId' | 'isDeleted'>;
 

@@ -4,7 +4,7 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useLocalHour, useLocalQuery, useSignedInAccount, useToday } from '../../data';
-import { formatWeekdayDate, ListGroup, ListRow, Screen } from '../../ui';
+import { formatWeekdayDate, ListGroup, ListRow, Screen, SectionHeading } from '../../ui';
 import { AnnouncementsButton } from '../announcements';
 import { LatestReportCard } from '../reports';
 import { ReconsentCard, SubStudyCards } from '../sub-studies';
@@ -61,12 +61,13 @@ export function HomeScreen(): ReactElement {
       <ConsentMailBanner />
       <DiscardedDraftNotice surveyId={DAILY_SURVEY_ID} />
       <SurveyCard today={today} hasEntries={summary.hasEntries} />
-      <WeekCard today={today} summary={summary} />
-      <EventShortcuts />
-      <ComparisonCountdownCard surveyCount={summary.surveyCount} />
-      <LatestReportCard />
       <DueTasksSection />
       <SubStudyCards />
+      <SectionHeading title="Your records" />
+      <WeekCard today={today} summary={summary} />
+      <EventShortcuts />
+      <LatestReportCard />
+      <ComparisonCountdownCard surveyCount={summary.surveyCount} />
       <InsightCard />
     </Screen>
   );

@@ -74,7 +74,7 @@ describe('with a 0, a missed day and a skipped score earlier in the week', () =>
 test('the countdown ends with the tenth day', async () => {
   await renderParticipantApp({ prepare: (store) => saveHistory(store, 10) });
 
-  expect(screen.getByText('Fatigue was today’s top symptom')).toBeOnTheScreen();
+  expect(screen.getByText('Fatigue this week')).toBeOnTheScreen();
   expect(screen.queryByText(/until your first comparison/)).toBeNull();
 });
 

@@ -41,7 +41,7 @@ export function WeekCard({ today, summary }: { today: LocalDate; summary: HomeSu
     );
   }
 
-  const day = latest.date === today ? 'today' : formatWeekday(latest.date);
+  const day = latest.date === today ? 'Today' : formatWeekday(latest.date);
   const hasSymptom = highest.score > 0;
   const comparisons = latest.date === today ? latest.symptoms.filter(({ score }) => score > 0) : [];
   return (
@@ -49,10 +49,10 @@ export function WeekCard({ today, summary }: { today: LocalDate; summary: HomeSu
       <Stack style={{ padding: SPACING.xl }}>
         <Stack gap="xs">
           <Text variant="captionStrong" color="textSecondary">
-            This week
+            {hasSymptom ? `${day}’s top symptom` : 'This week'}
           </Text>
           <Text role="heading" variant="headline">
-            {hasSymptom ? `${highest.label} was ${day}’s top symptom` : `All of ${day}’s scores were 0`}
+            {hasSymptom ? `${highest.label} this week` : `${day}’s scores were all 0`}
           </Text>
         </Stack>
         <WeekRow accessibilityLabel={`${highest.label} this week`} days={weekDays} today={today} firstDate={joinDate} />

@@ -61,7 +61,7 @@ export function MoreScreen(): ReactElement {
         />
         <ListRow
           icon={Megaphone}
-          title="Announcements"
+          title="Study news"
           value={unreadCount > 0 ? `${unreadCount} new` : undefined}
           onPress={() => navigate('Announcements')}
         />

@@ -1,19 +1,11 @@
 import { addDays, getWeekStart, MINIMUM_WEEKLY_SURVEY_COUNT, type LocalDate } from '@daymark/domain';
 import { useNavigation } from '@react-navigation/native';
 import FileText from 'lucide-react-native/icons/file-text';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import NotebookText from 'lucide-react-native/icons/notebook-text';
 import type { ReactElement } from 'react';
 import { getJoinDate, useIsCollectionPaused, useLocalQuery, useRecords, useSyncStatus, useToday } from '../../data';
-import {
-  EmptyState,
-  formatWeekdayDate,
-  ListGroup,
-  ListRow,
-  ListScreen,
-  Note,
-  SectionHeading,
-  Skeleton,
-} from '../../ui';
+import { EmptyState, formatWeekdayDate, ListGroup, ListRow, ListScreen, SectionHeading, Skeleton } from '../../ui';
+import { PausedBanner } from '../events';
 import { useSymptomLabel } from './symptom-labels';
 import { getLastCompletedWeekStart } from './weekly/generate-weekly-reports';
 import { WeeklyReportRow } from './weekly/weekly-report-row';
@@ -31,7 +23,7 @@ function FirstReportNotice({ today }: { today: LocalDate }): ReactElement {
 function PendingReportNotice(): ReactElement | null {
   const isPaused = useIsCollectionPaused();
   const { isRunning } = useSyncStatus();
-  if (isPaused) return <Note>New reports continue after you review the updated consent on Home.</Note>;
+  if (isPaused) return <PausedBanner title="New reports are paused" />;
   return isRunning ? <Skeleton accessibilityLabel="Preparing last week’s report" cardCount={1} /> : null;
 }
 
@@ -61,7 +53,7 @@ export function ReportsScreen(): ReactElement {
           onPress={() => navigation.navigate('ProviderReport')}
         />
         <ListRow
-          icon={NotebookPen}
+          icon={NotebookText}
           title="Event log"
           subtitle="Medicines, falls and questions"
           onPress={() => navigation.navigate('EventLog')}

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import type { ReactElement } from 'react';
 import { useAccount, useSubStudies } from '../../data';
-import { EmptyState, ListGroup, ListRow, Screen } from '../../ui';
+import { EmptyState, Illustration, ListGroup, ListRow, Screen } from '../../ui';
 import { describeSignature, getStudyTitle } from './consent-labels';
 
 export function SignedConsentsScreen(): ReactElement {
@@ -10,7 +10,12 @@ export function SignedConsentsScreen(): ReactElement {
   const subStudies = useSubStudies();
   const consents = [...(useAccount()?.consents ?? [])].reverse();
   return (
-    <Screen title="Signed consents" subtitle="Everything you have agreed to, newest first." onBack={navigation.goBack}>
+    <Screen
+      header={consents.length > 0 && <Illustration isRounded name="consent" />}
+      title="Signed consents"
+      subtitle="Everything you have agreed to, newest first."
+      onBack={navigation.goBack}
+    >
       {consents.length === 0 ? (
         <EmptyState
           illustration="offline"

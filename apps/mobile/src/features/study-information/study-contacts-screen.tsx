@@ -27,7 +27,7 @@ function ContactCard({ role, name, email, phone }: StudyInformation['contacts'][
           label="Call"
           accessibilityLabel={`Call ${name}`}
           url={`tel:${phone.replace(/[^\d+,]/g, '')}`}
-          failureMessage="This device can’t place the call. Dial the number on any phone."
+          failureMessage="This phone can’t place the call. Dial the number on another phone."
         />
       )}
       {email && (

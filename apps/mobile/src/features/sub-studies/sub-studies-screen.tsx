@@ -1,10 +1,21 @@
 import type { SubStudy } from '@daymark/contracts';
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
-import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import { useState, type ReactElement } from 'react';
 import { useAccountRequest, useIsCollectionPaused, useSubStudies } from '../../data';
-import { Button, Card, ConfirmDialog, EmptyState, IconTile, Note, Row, Screen, showToast, Tag, Text } from '../../ui';
+import {
+  Button,
+  Card,
+  ConfirmDialog,
+  EmptyState,
+  Illustration,
+  Note,
+  Row,
+  Screen,
+  showToast,
+  Tag,
+  Text,
+} from '../../ui';
 import { leaveSubStudy } from './leave-sub-study';
 import { ReconsentCard } from './reconsent-card';
 import { useJoinedSubStudies } from './use-joined-sub-studies';
@@ -45,8 +56,7 @@ function SubStudyCard({ subStudy, isJoined }: { subStudy: SubStudy; isJoined: bo
   const { id, title, description, open } = subStudy;
   return (
     <Card>
-      <Row justify="space-between">
-        <IconTile icon={FlaskConical} tone="accent" size="large" />
+      <Row>
         {isJoined ? <Tag tone="success" icon={Check} label="Joined" /> : <Tag tone="primary" label="Open to join" />}
       </Row>
       <Text variant="title3" role="heading">
@@ -71,7 +81,12 @@ export function SubStudiesScreen(): ReactElement {
   const joinedIds = useJoinedSubStudies().map(({ id }) => id);
   const subStudies = useSubStudies().filter(({ id, open }) => open || joinedIds.includes(id));
   return (
-    <Screen title="Sub-studies" subtitle="Optional extras, each with its own consent." onBack={navigation.goBack}>
+    <Screen
+      header={subStudies.length > 0 && <Illustration isRounded name="subStudy" />}
+      title="Sub-studies"
+      subtitle="Optional extras, each with its own consent."
+      onBack={navigation.goBack}
+    >
       <ReconsentCard />
       {subStudies.map((subStudy) => (
         <SubStudyCard key={subStudy.id} subStudy={subStudy} isJoined={joinedIds.includes(subStudy.id)} />

@@ -6,46 +6,19 @@ import {
   type SurveyItem,
 } from '@daymark/domain';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import {
-  Card,
-  createStyleHook,
-  Divider,
-  getSeverityColors,
-  RADII,
-  Row,
-  SeverityCell,
-  SPACING,
-  Stack,
-  Tag,
-  Text,
-  useTheme,
-} from '../../ui';
+import { Card, Divider, Row, SeverityBar, SeverityCell, Stack, Tag, Text, useTheme } from '../../ui';
 
 function ScoreRow({ label, score }: { label: string; score: number | null }): ReactElement {
-  const styles = useStyles();
-  const { colorScheme, isLargeText } = useTheme();
+  const { isLargeText } = useTheme();
   return (
     <Row accessible aria-label={`${label}, ${score === null ? 'skipped' : `${score} out of ${MAXIMUM_SLIDER_VALUE}`}`}>
-      <Text style={styles.label}>{label}</Text>
-      {!isLargeText &&
-        (score === null ? (
-          <Text variant="caption" color="textSecondary" style={styles.measure}>
-            Skipped
-          </Text>
-        ) : (
-          <View style={[styles.measure, styles.track]}>
-            <View
-              style={[
-                styles.bar,
-                {
-                  width: `${(score / MAXIMUM_SLIDER_VALUE) * 100}%`,
-                  backgroundColor: getSeverityColors(colorScheme, score).fill,
-                },
-              ]}
-            />
-          </View>
-        ))}
+      <Text style={{ flex: 1 }}>{label}</Text>
+      {score !== null && <SeverityBar score={score} />}
+      {score === null && !isLargeText && (
+        <Text variant="caption" color="textSecondary">
+          Skipped
+        </Text>
+      )}
       <SeverityCell score={score} />
     </Row>
   );
@@ -121,10 +94,3 @@ export function AnswerSummary({ title, definition, answers }: AnswerSummaryProps
     </Card>
   );
 }
-
-const useStyles = createStyleHook(({ colors }) => ({
-  label: { flex: 1 },
-  measure: { width: '26%' },
-  track: { height: SPACING.sm, borderRadius: RADII.pill, backgroundColor: colors.surfaceMuted },
-  bar: { height: '100%', borderRadius: RADII.pill },
-}));

@@ -50,7 +50,7 @@ export function DoneScreen({ definition, date, answers }: DoneScreenProps): Reac
         answers={answers}
       />
       {definition.frequency !== 'anytime' && (
-        <Note>No one monitors these answers. If symptoms are new or worse, call your care team.</Note>
+        <Note>Nobody monitors these answers. If symptoms are new or worse, call your care team.</Note>
       )}
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { MAIN_STUDY_ID } from '@daymark/contracts';
 import { DAILY_SURVEY_ID, type SurveyAnswers } from '@daymark/domain';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
@@ -58,10 +59,13 @@ function SurveyContent({ surveyId }: { surveyId: string }): ReactElement {
         <UnavailableState />
       ) : (
         <EmptyState
-          illustration="taskRetry"
+          illustration="emptyLog"
           title="Surveys are paused"
-          message="The consent form has changed. Review it from Home, and your surveys will continue."
-          action={{ label: 'Go back', onPress: navigation.goBack }}
+          message="The study’s consent has changed. Sign it to continue."
+          action={{
+            label: 'Read what changed',
+            onPress: () => navigation.navigate('SignConsent', { studyId: MAIN_STUDY_ID }),
+          }}
         />
       )}
     </Screen>

@@ -4,7 +4,7 @@ import { createStyleHook, RADII, SPACING } from '../../ui';
 
 const DISC_SIZE = 152;
 
-/** The sun of the illustrations, as a backdrop for one symbol or number. */
+/** The sun of the illustrations, as a backdrop for one symbol or number in the `onAccent` color. */
 export function SunDisc({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   return (
@@ -22,8 +22,6 @@ const useStyles = createStyleHook(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.pill,
-    borderWidth: SPACING.xs,
-    borderColor: colors.accent,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.accent,
   },
 }));

@@ -23,13 +23,13 @@ export function MetricChips({ metrics, selectedMetrics, onChange }: MetricChipsP
           key={key}
           isSelected
           label={label}
-          accessibilityLabel={`${label}, change metrics`}
+          accessibilityLabel={`${label}, change measures`}
           leading={<SeriesKey seriesIndex={seriesIndex} />}
           onPress={openPicker}
         />
       ))}
       {selectedMetrics.length < MAXIMUM_METRIC_COUNT && (
-        <Chip icon={Plus} label="Add" accessibilityLabel="Add a metric" onPress={openPicker} />
+        <Chip icon={Plus} label="Add" accessibilityLabel="Add a measure" onPress={openPicker} />
       )}
       {isPickerOpen && (
         <MetricPicker

@@ -98,7 +98,7 @@ describe('Trends', () => {
 
   it('refuses a fourth metric and says why', async () => {
     const app = await renderTrends([buildSurveyRecord(TODAY, { fatigue: 3, pain: 2 })]);
-    await app.press('Add a metric');
+    await app.press('Add a measure');
     await app.press('Steps');
 
     await app.press('Heat');
@@ -109,14 +109,14 @@ describe('Trends', () => {
 
   it('remembers the metrics and the range after a restart', async () => {
     const app = await renderTrends([buildSurveyRecord(TODAY, { fatigue: 3 })]);
-    for (const name of ['90 days', 'Add a metric', 'Steps', 'Done']) await app.press(name);
+    for (const name of ['90 days', 'Add a measure', 'Steps', 'Done']) await app.press(name);
 
     await app.quit();
     await app.launch();
     await app.press('Trends');
 
     expect(screen.getByRole('radio', { name: '90 days' })).toBeChecked();
-    expect(screen.getByRole('button', { name: 'Steps, change metrics' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Steps, change measures' })).toBeOnTheScreen();
   });
 
   it('lists values and events in the table', async () => {

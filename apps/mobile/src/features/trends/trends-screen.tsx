@@ -83,7 +83,7 @@ export function TrendsScreen(): ReactElement {
       {comparisons.map((comparison) => (
         <ComparisonCard key={comparison.key} comparison={comparison} />
       ))}
-      {selectedMetrics.length === 1 && <Note>Add a second metric to see whether the two move together.</Note>}
+      {selectedMetrics.length === 1 && <Note>Add a second measure to see whether the two move together.</Note>}
       {comparisons.length > 0 && chosenDayCount === 7 && (
         <Note>Comparisons use the days in the chart. Choose 30 or 90 days to include more.</Note>
       )}

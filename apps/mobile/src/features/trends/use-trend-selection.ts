@@ -19,7 +19,7 @@ export function useTrendSelection(): [TrendSelection, (changes: Partial<TrendSel
     try {
       store.values.set(TREND_SELECTION, { metricKeys, dayCount });
     } catch {
-      showToast('We couldn’t change the chart. Your phone may be out of space.', 'error');
+      showToast('We couldn’t change the chart. Check that your phone has free storage.', 'error');
     }
   }
 

@@ -12,6 +12,7 @@ import {
   formatLongDate,
   formatMonthDay,
   formatTime,
+  IconTile,
   InlineError,
   ListGroup,
   ListRow,
@@ -33,7 +34,7 @@ function RejectedRecordRow({ record, error }: RejectedRecord): ReactElement {
   return (
     <ListGroup>
       <ListRow
-        icon={CircleAlert}
+        leading={<IconTile icon={CircleAlert} tone="danger" />}
         title={`${RECORD_TYPE_LABELS[record.type]}, ${formatLongDate(date)}`}
         subtitle={error.message}
       />
@@ -61,10 +62,12 @@ export function UploadsScreen(): ReactElement {
         renderItem: ({ item }) => <RejectedRecordRow {...item} />,
       }}
       footer={
-        <>
-          <InlineError message={upload.errorMessage} />
-          <Button label="Upload now" icon={CloudUpload} isBusy={upload.isSending} onPress={() => upload.send()} />
-        </>
+        (pendingCount > 0 || rejectedRecords.length > 0) && (
+          <>
+            <InlineError message={upload.errorMessage} />
+            <Button label="Upload now" icon={CloudUpload} isBusy={upload.isSending} onPress={() => upload.send()} />
+          </>
+        )
       }
     >
       {pendingCount > 0 && (
@@ -84,9 +87,7 @@ export function UploadsScreen(): ReactElement {
           subtitle={lastUploadAt ? formatUploadTime(lastUploadAt) : 'None from this phone yet'}
         />
       </ListGroup>
-      <Note>
-        You can use Daymark without a connection. It keeps trying while it’s open, and each time you come back to it.
-      </Note>
+      <Note>You can use Daymark without a connection. It uploads whenever it is open and online.</Note>
       {rejectedRecords.length > 0 && <SectionHeading title="Not accepted by the study" />}
     </ListScreen>
   );

@@ -7,6 +7,7 @@ import {
   Button,
   EmptyState,
   formatLongDate,
+  Illustration,
   InlineError,
   Note,
   Screen,
@@ -46,6 +47,7 @@ export function VolunteerScreen(): ReactElement {
 
   return (
     <Screen
+      header={<Illustration isRounded name="volunteer" />}
       title="Help build the app"
       subtitle="Try new ideas early, tell us what gets in your way, or lend a skill. It doesn’t affect your part in the study."
       onBack={navigation.goBack}

@@ -38,7 +38,8 @@ export function EmptyState({ illustration, title, message, action, children }: E
 }
 
 const styles = StyleSheet.create({
-  container: { paddingVertical: SPACING.xl },
+  // It takes the height that a screen's other content leaves, and sits just above the middle of it.
+  container: { flexGrow: 1, justifyContent: 'center', paddingTop: SPACING.md, paddingBottom: SPACING.xxl },
   centered: { alignSelf: 'center' },
   action: { alignSelf: 'center', maxWidth: '100%', marginTop: SPACING.xs, paddingHorizontal: SPACING.xxl },
 });

@@ -26,7 +26,7 @@ export const TONE_COLORS: Record<Tone, { background: ColorName; foreground: Colo
   accent: { background: 'accentContainer', foreground: 'accentText' },
   neutral: { background: 'surfaceMuted', foreground: 'textSecondary' },
   success: { background: 'surfaceMuted', foreground: 'success' },
-  danger: { background: 'surfaceMuted', foreground: 'danger' },
+  danger: { background: 'dangerContainer', foreground: 'danger' },
 };
 
 type IconTileProps = { icon: LucideIcon; tone?: Tone; size?: 'medium' | 'large' };

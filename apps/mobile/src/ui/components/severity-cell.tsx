@@ -1,4 +1,4 @@
-import type { LocalDate } from '@daymark/domain';
+import { MAXIMUM_SLIDER_VALUE, type LocalDate } from '@daymark/domain';
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
@@ -26,6 +26,19 @@ export function SeverityCell({ score, maximumScale, style }: SeverityCellProps):
       <Text variant="label" isTabular maximumScale={maximumScale} style={{ color: numeral }}>
         {score ?? '–'}
       </Text>
+    </View>
+  );
+}
+
+/** A score from 0 to 10 as a length, beside its numeral. At large text sizes it leaves its room to the text. */
+export function SeverityBar({ score }: { score: number }): ReactElement | null {
+  const styles = useStyles();
+  const { colorScheme, isLargeText } = useTheme();
+  if (isLargeText) return null;
+  const width = `${(100 * score) / MAXIMUM_SLIDER_VALUE}%` as const;
+  return (
+    <View style={styles.track}>
+      <View style={[styles.bar, { width, backgroundColor: getSeverityColors(colorScheme, score).fill }]} />
     </View>
   );
 }
@@ -100,7 +113,7 @@ export function WeekRow({ accessibilityLabel, days, today, firstDate }: WeekRowP
   );
 }
 
-const useStyles = createStyleHook(({ colors, fontScale, isLargeText }) => ({
+const useStyles = createStyleHook(({ colors, fontScale }) => ({
   cell: {
     minWidth: 36 * fontScale,
     minHeight: 32,
@@ -109,9 +122,11 @@ const useStyles = createStyleHook(({ colors, fontScale, isLargeText }) => ({
     borderWidth: 1,
     borderRadius: RADII.cell,
   },
-  week: { flexDirection: 'row', gap: isLargeText ? SPACING.xs : 6 },
+  track: { width: '26%', height: SPACING.sm, borderRadius: RADII.pill, backgroundColor: colors.surfaceMuted },
+  bar: { height: '100%', borderRadius: RADII.pill },
+  week: { flexDirection: 'row', gap: SPACING.xs },
   day: { flex: 1, gap: SPACING.xs },
-  dayCell: { minWidth: 0, minHeight: 44 },
+  dayCell: { width: '100%', minWidth: 0, minHeight: 34, aspectRatio: 1 },
   blankCell: { borderColor: colors.surfaceMuted, backgroundColor: colors.surfaceMuted },
   todayCell: { borderWidth: 2, borderColor: colors.primary, backgroundColor: colors.primaryContainer },
 }));

@@ -19,7 +19,7 @@ export function ScreenHeading({ title, eyebrow, subtitle, isLarge, action }: Pro
   const titleRef = useAccessibilityFocus<NativeText>(title);
   if (!title) return null;
   return (
-    <Stack gap="xs" style={{ marginBottom: isLarge ? 0 : SPACING.xs }}>
+    <Stack gap="xs" style={{ marginBottom: isLarge && !subtitle ? 0 : SPACING.xs }}>
       {eyebrow ? (
         <Row justify="space-between" gap="xs">
           <Text variant="captionStrong" color="textSecondary">

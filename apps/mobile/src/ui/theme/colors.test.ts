@@ -28,6 +28,8 @@ const TEXT_PAIRS = [
     ['text', 'textSecondary', 'primary', 'accentText', 'success', 'danger'],
     ['background', 'surface', 'surfaceMuted', 'primaryContainer', 'accentContainer'],
   ),
+  ...listPairs(['text', 'primary', 'danger'], ['dangerContainer']),
+  ...listPairs(['onAccent'], ['accent']),
   ...listPairs(['onPrimary'], ['primary', 'danger']),
   ...listPairs(['background'], ['text']),
 ];

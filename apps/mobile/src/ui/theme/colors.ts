@@ -9,10 +9,12 @@ const LIGHT_COLORS = {
   primaryContainer: '#E6E4FA',
   /** Decorative only: it has too little contrast to carry meaning. */
   accent: '#F59A3C',
+  onAccent: '#2A2678',
   accentContainer: '#FDE8CF',
   accentText: '#7A3A00',
   success: '#0B5C55',
   danger: '#9A1F2E',
+  dangerContainer: '#FBE3E2',
   /** Outlines of controls. */
   border: '#7A768A',
   /** Outlines of cards. */
@@ -36,10 +38,12 @@ const DARK_COLORS: Colors = {
   onPrimary: '#17153F',
   primaryContainer: '#2E2B5E',
   accent: '#F5A856',
+  onAccent: '#14131F',
   accentContainer: '#40290F',
   accentText: '#FFC98F',
   success: '#7FD8C8',
   danger: '#FFA9AE',
+  dangerContainer: '#45202A',
   border: '#8A869E',
   divider: '#37354B',
   scrim: '#000000B3',

@@ -5,7 +5,8 @@ import type { ComponentProps } from 'react';
 import { useSessionState, useWithdrawalStatus } from '../../../data';
 import { useAnnouncement, type Banner } from '../../../ui';
 
-type Notice = ComponentProps<typeof Banner>;
+/** `isSignInNext` makes Sign in the main button, in place of Join. */
+type Notice = ComponentProps<typeof Banner> & { isSignInNext?: boolean };
 
 const NOTICES = {
   sending: {
@@ -15,6 +16,7 @@ const NOTICES = {
       'Collection has stopped on this phone. We’ll tell the study when you’re back online, so keep the app until then.',
   },
   needsSignIn: {
+    isSignInNext: true,
     icon: LogIn,
     title: 'Sign in to finish withdrawing',
     message:
@@ -33,11 +35,13 @@ const NOTICES = {
     message: 'Your entries were removed from this phone. Thank you for taking part.',
   },
   sessionExpired: {
+    isSignInNext: true,
     icon: LogIn,
     title: 'Please sign in again',
     message: 'You were signed out. Your entries are safe, and any that are waiting will upload after you sign in.',
   },
   signedOut: {
+    isSignInNext: true,
     tone: 'primary',
     icon: CircleCheck,
     title: 'You are signed out',

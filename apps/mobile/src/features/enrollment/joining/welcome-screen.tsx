@@ -29,6 +29,9 @@ export function WelcomeScreen(): ReactElement {
   const spareHeight = height - CONTENT_HEIGHT;
   const hero =
     notice || spareHeight < MINIMUM_PICTURE_HEIGHT ? COMPACT_HERO : { name: 'welcome' as const, height: spareHeight };
+  const join = { label: 'Join', onPress: () => navigation.navigate('Eligibility') };
+  const signIn = { label: 'Sign in', onPress: () => navigation.navigate('SignIn') };
+  const [mainAction, otherAction] = notice?.isSignInNext ? [signIn, join] : [join, signIn];
   return (
     <Screen
       hero={
@@ -46,8 +49,8 @@ export function WelcomeScreen(): ReactElement {
       subtitle="A research study of how multiple sclerosis changes from day to day. Adults with or without MS can join."
       footer={
         <>
-          <Button label="Join" onPress={() => navigation.navigate('Eligibility')} />
-          <Button variant="secondary" label="Sign in" onPress={() => navigation.navigate('SignIn')} />
+          <Button {...mainAction} />
+          <Button variant="secondary" {...otherAction} />
         </>
       }
     >

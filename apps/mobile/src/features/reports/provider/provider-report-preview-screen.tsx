@@ -29,7 +29,7 @@ export function ProviderReportPreviewScreen({ route }: StaticScreenProps<Provide
     try {
       await shareProviderReport(platform, store, { format, range: options, report, imageRef });
     } catch {
-      setShareError('We couldn’t share the report. Check that your phone has free space, and try again.');
+      setShareError('We couldn’t share the report. Check that your phone has free storage, and try again.');
     }
     setBusyFormat(null);
   }
@@ -54,7 +54,7 @@ export function ProviderReportPreviewScreen({ route }: StaticScreenProps<Provide
       <ReportImage report={report} viewRef={imageRef} />
       <Screen
         title="Preview"
-        subtitle="The PDF lays this out for paper."
+        subtitle="This is what your clinician will see."
         onBack={navigation.goBack}
         footer={!isLargeText && shareControls}
       >

@@ -4,23 +4,8 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import ChartIncreasing from 'lucide-react-native/icons/chart-no-axes-column-increasing';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import {
-  Card,
-  Divider,
-  formatCount,
-  Icon,
-  Row,
-  SPACING,
-  Stack,
-  Tag,
-  TARGET_SIZES,
-  Text,
-  Touchable,
-  WeekRow,
-} from '../../../ui';
+import { Card, CardLink, formatCount, Row, SPACING, Stack, Tag, Text, WeekRow } from '../../../ui';
 
 function describeMean({ meanScore, priorMeanScore }: SymptomWeek): string {
   const meanText = formatReportNumber(meanScore, 1);
@@ -43,10 +28,9 @@ type SymptomWeekCardProps = { label: string; item: WeeklyReportItem; week: Sympt
 
 export function SymptomWeekCard({ label, item, week }: SymptomWeekCardProps): ReactElement {
   const navigation = useNavigation();
-  const linkLabel = `Read about ${label.toLowerCase()}`;
   return (
     <Card isFlush>
-      <Stack gap="sm" style={styles.body}>
+      <Stack gap="sm" style={{ padding: SPACING.xl, paddingBottom: SPACING.lg }}>
         <Row isWrapping gap="xs" justify="space-between">
           <Text role="heading" variant="headline">
             {label}
@@ -59,34 +43,13 @@ export function SymptomWeekCard({ label, item, week }: SymptomWeekCardProps): Re
           {describeAnswerCounts(week)}
         </Text>
       </Stack>
-      <Divider />
-      <Touchable
-        role="link"
-        aria-label={linkLabel}
-        style={styles.link}
+      <CardLink
+        icon={BookOpen}
+        label={`Read about ${label.toLowerCase()}`}
         onPress={() =>
           navigation.navigate('Tabs', { screen: 'Library', params: { topic: item.libraryQuery } }, { pop: true })
         }
-      >
-        <Icon icon={BookOpen} size="medium" />
-        <Text variant="bodyStrong" color="primary" style={styles.linkLabel}>
-          {linkLabel}
-        </Text>
-        <Icon icon={ChevronRight} color="border" size="medium" />
-      </Touchable>
+      />
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  body: { padding: SPACING.xl, paddingBottom: SPACING.lg },
-  link: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    minHeight: TARGET_SIZES.button,
-    paddingHorizontal: SPACING.xl,
-    paddingVertical: SPACING.sm,
-  },
-  linkLabel: { flex: 1 },
-});

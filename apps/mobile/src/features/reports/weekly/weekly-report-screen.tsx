@@ -20,6 +20,7 @@ import {
   Screen,
   SectionHeading,
   SegmentedProgress,
+  SeverityBar,
   Text,
 } from '../../../ui';
 import { useSymptomLabel } from '../symptom-labels';
@@ -62,7 +63,14 @@ function Averages({ title, weeks }: { title: string; weeks: SymptomWeek[] }): Re
               key={symptomKey}
               title={getLabel(symptomKey)}
               subtitle={`From ${formatCount(answerCount, 'answer')}`}
-              value={formatReportNumber(meanScore, 1)}
+              trailing={
+                <>
+                  <SeverityBar score={meanScore} />
+                  <Text isTabular variant="label">
+                    {formatReportNumber(meanScore, 1)}
+                  </Text>
+                </>
+              }
             />
           ))}
       </ListGroup>
@@ -90,7 +98,7 @@ export function WeeklyReportScreen({ route }: StaticScreenProps<{ weekStart: Loc
         <>
           {items.length === 0 && (
             <EmptyState
-              illustration="surveyDone"
+              illustration="allDone"
               title={NOTHING_TO_FLAG_TEXT}
               message={`No symptom averaged ${SEVERE_MEAN_THRESHOLD} or more, or moved by ${WEEKLY_CHANGE_THRESHOLD} or more from the week before.`}
             />

@@ -50,7 +50,7 @@ export function InvalidSummary({ reason, scores: { stepCount = 0 } }: InvalidSum
   const { title, message, tip } = EXPLANATIONS[reason];
   const picture = (
     <Illustration
-      name={reason === 'declined' ? 'surveyDone' : 'taskRetry'}
+      name={reason === 'declined' ? 'allDone' : 'taskRetry'}
       width={ILLUSTRATION_WIDTH}
       isRounded={reason === 'declined'}
     />

@@ -3,15 +3,19 @@ import { getTaskBaseline, TASK_METRICS, USUAL_RESULT_COUNT, type TaskMetric } fr
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLocalQuery } from '../../../data';
-import { Card, Divider, Note, Row, SegmentedProgress, SPACING, Stack, Text } from '../../../ui';
+import { Card, Divider, Note, Row, SegmentedProgress, SPACING, Stack, Text, useTheme } from '../../../ui';
 import { listTaskResults } from '../session/task-attempt';
 import { HAND_LABELS } from '../task-content';
 import { ScoreChart } from './score-chart';
 import { describeComparison, describeDetails, formatScore } from './score-descriptions';
 
+/** With less room than this beside a long score, the score moves under the title. */
+const MINIMUM_TITLE_WIDTH = 120;
+
 type MetricScoreProps = { metric: TaskMetric; result: TaskResult; earlierResults: TaskResult[] };
 
 function MetricScore({ metric, result, earlierResults }: MetricScoreProps): ReactElement {
+  const { fontScale } = useTheme();
   const title = metric.hand ? HAND_LABELS[metric.hand] : 'Today';
   const value = result.scores[metric.scoreKey];
   if (value === undefined) {
@@ -32,8 +36,8 @@ function MetricScore({ metric, result, earlierResults }: MetricScoreProps): Reac
   const summary = [`${title}: ${score} ${metric.unit}`, comparison, details].filter(Boolean).join('. ');
   return (
     <Stack accessible aria-label={summary} gap="sm" style={styles.section}>
-      <Row justify="space-between" gap="sm" isStackedAtLargeText>
-        <Stack gap="xs" style={styles.titles}>
+      <Row justify="space-between" gap="xs" isWrapping>
+        <Stack gap="xs" style={[styles.titles, { flexBasis: MINIMUM_TITLE_WIDTH * fontScale }]}>
           <Text variant="headline">{title}</Text>
           <Text variant="caption" color="textSecondary">
             {comparison}
@@ -94,5 +98,5 @@ export function ScoreSummary({ result }: { result: TaskResult }): ReactElement {
 
 const styles = StyleSheet.create({
   section: { paddingHorizontal: SPACING.xl, paddingVertical: SPACING.lg },
-  titles: { flexShrink: 1 },
+  titles: { flexGrow: 1, flexShrink: 1 },
 });

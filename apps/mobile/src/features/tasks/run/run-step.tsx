@@ -44,7 +44,7 @@ function Countdown({ taskType, remainingSec }: { taskType: TaskType; remainingSe
       maximumScale={1}
       picture={
         <SunDisc>
-          <Text variant="display" isTabular maximumScale={1}>
+          <Text variant="display" color="onAccent" isTabular maximumScale={1}>
             {remainingSec}
           </Text>
         </SunDisc>

@@ -18,7 +18,7 @@ export function FinishedStep(): ReactElement {
         message="You can relax."
         picture={
           <SunDisc>
-            <Check size={CHECK_SIZE} color={colors.accentText} />
+            <Check size={CHECK_SIZE} color={colors.onAccent} />
           </SunDisc>
         }
       />

@@ -39,7 +39,7 @@ export function HandStep({ taskType, session, handTurn: { hand, isFirst } }: Han
           !isLargeText && (
             <SunDisc>
               <View style={hand === 'left' && styles.mirrored}>
-                <HandIcon size={HAND_ICON_SIZE} strokeWidth={1.5} color={colors.accentText} />
+                <HandIcon size={HAND_ICON_SIZE} strokeWidth={1.5} color={colors.onAccent} />
               </View>
             </SunDisc>
           )

@@ -95,7 +95,12 @@ export function InstructionsStep({ taskType, session, hasPracticed }: Instructio
     >
       {isPaused && <ReconsentCard />}
       {hasPracticed && (
-        <Banner icon={CircleCheck} title="Practice finished" message="It wasn’t scored. Start when you’re ready." />
+        <Banner
+          tone="primary"
+          icon={CircleCheck}
+          title="Practice finished"
+          message="It wasn’t scored. Start when you’re ready."
+        />
       )}
       {!isPaused && !hasPracticed && (
         <Illustration name={illustration} {...illustrationSize} style={styles.illustration} isRounded />

@@ -45,7 +45,7 @@ export function ChartCard({ metrics, range, onShowTable }: ChartCardProps): Reac
 
   const latestDate = findLatestDate(metrics);
   if (!latestDate || latestDate < range.from) {
-    const message = `Nothing was recorded in these ${dates.length} days. Try another range, or add a metric.`;
+    const message = `Nothing was recorded in these ${dates.length} days. Try another range, or add a measure.`;
     return (
       <Card>
         <EmptyState illustration="emptyTrends" title="No data in this range" message={message} />

@@ -4,7 +4,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button, Card, createStyleHook, Divider, RADII, Row, SPACING, Stack, Text } from '../../../ui';
+import { Card, CardLink, createStyleHook, RADII, Row, SPACING, Stack, Text } from '../../../ui';
 import type { DescribedInsight } from './describe-insights';
 
 function AverageBar({ label, group, isNamed }: { label: string; group: DayGroup; isNamed?: boolean }): ReactElement {
@@ -56,32 +56,27 @@ export function InsightSummary({ insight, eyebrow }: InsightSummaryProps): React
           A pattern does not show a cause.
         </Text>
       </Stack>
-      <Divider />
-      <View style={styles.links}>
-        <Button
-          variant="inline"
-          icon={ChartLine}
-          label="See the chart"
-          accessibilityLabel={`See the chart of ${symptom.wording.noun} and ${metric.wording.noun}`}
-          onPress={openChart}
+
+      <CardLink
+        icon={ChartLine}
+        label="See the chart"
+        accessibilityLabel={`See the chart of ${symptom.wording.noun} and ${metric.wording.noun}`}
+        onPress={openChart}
+      />
+      {readableMetrics.map(({ key, wording }) => (
+        <CardLink
+          key={key}
+          icon={BookOpen}
+          label={`Read about ${wording.noun}`}
+          onPress={() => navigation.navigate('Tabs', { screen: 'Library', params: { topic: getLibraryTopic(key) } })}
         />
-        {readableMetrics.map(({ key, wording }) => (
-          <Button
-            key={key}
-            variant="inline"
-            icon={BookOpen}
-            label={`Read about ${wording.noun}`}
-            onPress={() => navigation.navigate('Tabs', { screen: 'Library', params: { topic: getLibraryTopic(key) } })}
-          />
-        ))}
-      </View>
+      ))}
     </Card>
   );
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
   body: { padding: SPACING.xl },
-  links: { paddingHorizontal: SPACING.xl, paddingVertical: SPACING.xs },
   track: { height: 10, borderRadius: RADII.pill, backgroundColor: colors.surfaceMuted },
   bar: { height: '100%', borderRadius: RADII.pill, backgroundColor: colors.border },
   namedBar: { backgroundColor: colors.primary },
