@@ -45,5 +45,7 @@ export async function startJobWorker(services: Services): Promise<{ stop(): Prom
 
 /** Runs jobs one at a time until none is due. */
 export async function runDueJobs(services: Services): Promise<void> {
-  await runOnce({ ...buildRunnerOptions(services), pgPool: services.database.pool });
+  // Without batching, runOnce resolves before the last job's outcome is stored.
+  const preset = { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } };
+  await runOnce({ ...buildRunnerOptions(services), pgPool: services.database.pool, preset });
 }
