@@ -1,12 +1,19 @@
 import type { Announcement, ConsentDocument, StudyContent, StudyInformation } from '@daymark/contracts';
 import type { Queryable } from '../../database/database';
+import { definePreparedStatement } from '../../database/prepared-statement';
+
+const selectRevision = definePreparedStatement<{ revision: string }>(
+  'select-content-revision',
+  'select revision from content_state',
+);
 
 export function getContentState(database: Queryable): Promise<{ revision: string; information: StudyInformation }> {
   return database.selectFrom('contentState').select(['revision', 'information']).executeTakeFirstOrThrow();
 }
 
 export async function getContentRevision(database: Queryable): Promise<string> {
-  return (await database.selectFrom('contentState').select('revision').executeTakeFirstOrThrow()).revision;
+  const [state] = await selectRevision(database, []);
+  return state!.revision;
 }
 
 /** Without `version`, returns the newest. */

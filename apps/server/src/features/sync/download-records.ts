@@ -1,4 +1,4 @@
-import type { DownloadResponse, RecordEnvelope } from '@daymark/contracts';
+import type { DownloadResponse, RecordEnvelope, RecordType } from '@daymark/contracts';
 import { z } from 'zod';
 import type { Queryable } from '../../database/database';
 import { definePreparedStatement } from '../../database/prepared-statement';
@@ -18,6 +18,15 @@ const selectHead = definePreparedStatement<{ databaseEpoch: string; lastSequence
   from database_state`,
 );
 
+/** Most pages hold one or two record types, so this saves a query for each of the others. */
+const selectTypes = definePreparedStatement<{ type: RecordType }>(
+  'select-download-types',
+  Array.from(
+    RECORD_STORES,
+    ([type, { rangeClause }]) => `select '${type}' as type where exists (select ${rangeClause})`,
+  ).join(' union all '),
+);
+
 type SequenceRange = { after: number; through: number };
 
 async function selectRecords(
@@ -26,12 +35,14 @@ async function selectRecords(
   { after, through }: SequenceRange,
 ): Promise<RecordEnvelope[]> {
   const entries: { sequence: number; record: RecordEnvelope }[] = [];
-  for (const { handler, selectRows } of RECORD_STORES.values()) {
-    for (const row of await selectRows(database, [participantId, after, through])) {
+  const parameters = [participantId, after, through];
+  for (const { type } of await selectTypes(database, parameters)) {
+    const { handler, selectRows } = RECORD_STORES.get(type)!;
+    for (const row of await selectRows(database, parameters)) {
       const { id, sequence, timeZone, consentVersion } = row;
       const recordedAt = row.recordedAt.toISOString();
       const payload = handler.toPayload(row);
-      entries.push({ sequence, record: { id, type: handler.type, recordedAt, timeZone, consentVersion, payload } });
+      entries.push({ sequence, record: { id, type, recordedAt, timeZone, consentVersion, payload } });
     }
   }
   return entries.sort((first, second) => first.sequence - second.sequence).map(({ record }) => record);

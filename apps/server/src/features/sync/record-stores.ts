@@ -39,7 +39,9 @@ export type RecordStore = {
   payloadSchema: z.ZodType;
   /** Takes JSON rows, then participantId and receivedAt by each row's `uploadIndex`. Returns the new conflicts. */
   insertRows: PreparedStatement<{ participantId: string; id: string }>;
-  /** Takes participantId, an exclusive lower and an inclusive upper bound of `sequence`. */
+  /** `from … where …`, whose parameters are participantId, an exclusive lower and an inclusive upper `sequence`. */
+  rangeClause: string;
+  /** Takes the parameters of `rangeClause`. */
   selectRows: PreparedStatement<Selectable<RecordColumns>>;
 };
 
@@ -54,8 +56,10 @@ function createRecordStore(handler: RecordHandler): RecordStore {
   const quotedNames = columnNames.map((name) => `"${name}"`);
   const columnDefinitions = columns.map(([name, type]) => `"${name}" ${type}`);
   const downloadedNames = columnNames.filter((name) => !handler.uploadOnlyColumns?.includes(name));
+  const rangeClause = `from ${table} where participant_id = $1 and sequence > $2 and sequence <= $3 and not is_conflict`;
   return {
     handler,
+    rangeClause,
     payloadSchema: z.compile(RECORD_TYPES[handler.type].payloadSchema),
     insertRows: definePreparedStatement(
       `insert-${handler.type}`,
@@ -69,8 +73,7 @@ function createRecordStore(handler: RecordHandler): RecordStore {
     ),
     selectRows: definePreparedStatement(
       `select-${handler.type}`,
-      `select ${downloadedNames.map(toSqlName).join(', ')} from ${table}
-      where participant_id = $1 and sequence > $2 and sequence <= $3 and not is_conflict`,
+      `select ${downloadedNames.map(toSqlName).join(', ')} ${rangeClause}`,
     ),
   };
 }
