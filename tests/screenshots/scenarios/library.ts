@@ -39,6 +39,7 @@ async function openTypeFilter(context: ScenarioContext): Promise<void> {
 const goOffline = ({ setConnected }: ScenarioContext): Promise<void> => setConnected(false);
 
 const states: Omit<Scenario, 'route' | 'account'>[] = [
+  { state: 'sentence', run: searchFor('my legs feel heavy at night', 'in crisis') },
   {
     state: 'topics',
     async run({ press, waitForText }) {
