@@ -32,7 +32,7 @@ export function WithdrawScreen(): ReactElement {
 
   return (
     <Screen
-      title="Leave the study"
+      title="Withdraw from study"
       subtitle="You can leave at any time, without giving a reason. Your medical care will not change."
       onBack={navigation.goBack}
       footer={
