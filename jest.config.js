@@ -1,10 +1,11 @@
+const { availableParallelism } = require('node:os');
 const { createAppProject } = require('./tests/jest/app-project');
 const { createNodeProject } = require('./tests/jest/node-project');
 
 module.exports = {
   testTimeout: 120_000,
-  // The default leaves one core idle, which is half of a two-core machine.
-  maxWorkers: '100%',
+  // The default leaves one of two cores idle, and on many cores exceeds PostgreSQL's default of 100 connections.
+  maxWorkers: Math.min(availableParallelism(), 4),
   workerIdleMemoryLimit: '2GB',
   globalSetup: '<rootDir>/tests/jest/set-time-zone.js',
   projects: [

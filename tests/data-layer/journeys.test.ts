@@ -1,4 +1,4 @@
-import { MS_PER_HOUR } from '@daymark/domain';
+import { getTrailingRange, listDates, MS_PER_HOUR } from '@daymark/domain';
 import { HELD_CONSENT } from '../../apps/mobile/src/data/account/consent-state';
 import { saveRecord } from '../../apps/mobile/src/data/records/save-record';
 import { PENDING_WITHDRAWALS } from '../../apps/mobile/src/data/session/pending-withdrawals';
@@ -190,4 +190,18 @@ test.each(['/sync', '/study-content'])('a GET %s that keeps failing does not hol
   await phone.sync.run();
 
   expect(await listRecordTypes(participant)).toEqual(['surveyResponse']);
+});
+
+test('a withdrawal with more records than a proxy accepts in one request sends them all', async () => {
+  const participant = await enrollParticipant(server);
+  const phone = await signInOnNewPhone(participant);
+  phone.platform.network.setConnected(false);
+  for (const date of listDates(getTrailingRange('2027-03-10', 600))) saveRecord(phone.store, buildSurveyRecord(date));
+  await withdrawOffline(phone, 'send');
+  failRequests(phone, ({ body }) => body?.records?.length > 500);
+
+  await sendWithdrawals(phone);
+
+  const statement = 'select id from survey_responses where participant_id = $1';
+  expect((await server.database.pool.query(statement, [participant.participantId])).rowCount).toBe(600);
 });

@@ -148,6 +148,18 @@ describe('upload', () => {
 });
 
 describe('download', () => {
+  test('a page that takes a minute still arrives', async () => {
+    const { platform, store, api, respondWith } = await createPhone();
+    respondWith(() => {
+      platform.clock.advance(MS_PER_MINUTE);
+      return buildPage([buildReminderEdit('21:00')]);
+    });
+
+    await downloadChanges(store, api, '0.1.0');
+
+    expect(getProfile(store).reminderTime).toBe('21:00');
+  });
+
   test('it does not overwrite a pending edit', async () => {
     const { store, api, respondWith } = await createPhone();
     saveProfile(store, { reminderTime: '08:00' });

@@ -9,13 +9,18 @@ const MINIMUM_UPLOAD_BYTES_PER_MS = 10;
 
 /** Every method rejects with ApiError or NetworkError. `path` starts with "/". */
 export type ApiClient = {
-  get<Result>(path: string, responseSchema: z.ZodType<Result>): Promise<Result>;
+  get<Result>(path: string, responseSchema: z.ZodType<Result>, options?: { timeoutMs: number }): Promise<Result>;
   post<Result>(path: string, body: unknown, responseSchema: z.ZodType<Result>): Promise<Result>;
   getPdf(path: string): Promise<Uint8Array>;
 };
 
 type ApiClientOptions = { sessionToken?: string; onError?(error: ApiError): void };
-type ApiRequest<Result> = { path: string; body?: string; readResponse(response: Response): Promise<Result> };
+type ApiRequest<Result> = {
+  path: string;
+  body?: string;
+  timeoutMs?: number;
+  readResponse(response: Response): Promise<Result>;
+};
 
 async function readPdf(response: Response): Promise<Uint8Array> {
   const contentType = response.headers.get('content-type');
@@ -46,7 +51,7 @@ export function createApiClient(
 
   async function sendRequest<Result>(request: ApiRequest<Result>): Promise<Result> {
     const controller = new AbortController();
-    const timeoutMs = BASE_TIMEOUT_MS + (request.body?.length ?? 0) / MINIMUM_UPLOAD_BYTES_PER_MS;
+    const timeoutMs = request.timeoutMs ?? BASE_TIMEOUT_MS + (request.body?.length ?? 0) / MINIMUM_UPLOAD_BYTES_PER_MS;
     const cancelTimeout = platform.clock.schedule(() => controller.abort(), timeoutMs);
     const timeout = new Promise<never>((_resolve, reject) => {
       controller.signal.addEventListener('abort', () => reject(new Error(`No response within ${timeoutMs} ms`)));
@@ -63,7 +68,8 @@ export function createApiClient(
   }
 
   return {
-    get: (path, schema) => sendRequest({ path, readResponse: async (response) => schema.parse(await response.json()) }),
+    get: (path, schema, options) =>
+      sendRequest({ path, ...options, readResponse: async (response) => schema.parse(await response.json()) }),
     post: (path, body, schema) =>
       sendRequest({
         path,

@@ -2,6 +2,7 @@ import {
   accountSchema,
   consentRecordSchema,
   MAIN_STUDY_ID,
+  uploadResponseSchema,
   withdrawalResponseSchema,
   type ConsentRequest,
   type Session,
@@ -15,6 +16,7 @@ import { hasErrorCode } from '../api/api-errors';
 import { defineStoredValue, type ValueStore } from '../database/value-store';
 import { attachRawEvents, listPendingRecords } from '../records/upload-queue';
 import { isConsentRefusal } from '../sync/held-consent';
+import { takeUploadBatch } from '../sync/upload-batch';
 
 export type PendingWithdrawal = Session & {
   request: WithdrawalRequest;
@@ -76,6 +78,22 @@ async function endEnrollment(api: ApiClient, request: WithdrawalRequest): Promis
   }
 }
 
+/**
+ * Uploads all but the last batch of `records`, so that no request is too large, and returns the rest.
+ * Only the withdrawal accepts an expired token, so it then carries every remaining record.
+ */
+async function uploadLeadingBatches(api: ApiClient, records: unknown[]): Promise<unknown[]> {
+  const batch = takeUploadBatch(records);
+  if (batch.length === records.length) return records;
+  try {
+    await api.post('/sync', { records: batch }, uploadResponseSchema);
+  } catch (error) {
+    if (hasErrorCode(error, 'sessionInvalid', 'consentRequired')) return records;
+    throw error;
+  }
+  return uploadLeadingBatches(api, records.slice(batch.length));
+}
+
 async function sendWithdrawal(
   platform: DataPlatform,
   { sessionToken, heldConsent, request }: PendingWithdrawal,
@@ -87,7 +105,7 @@ async function sendWithdrawal(
         if (!isConsentRefusal(error)) throw error;
       });
     }
-    await endEnrollment(api, request);
+    await endEnrollment(api, { ...request, records: await uploadLeadingBatches(api, request.records) });
     return 'confirmed';
   } catch (error) {
     if (hasErrorCode(error, 'sessionInvalid')) return 'needsSignIn';

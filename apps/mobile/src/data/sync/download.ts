@@ -19,6 +19,9 @@ import {
   markRecordDownloaded,
 } from '../records/upload-queue';
 
+/** A full page needs more than the usual timeout on a slow connection. */
+const PAGE_TIMEOUT_MS = 120_000;
+
 type DownloadState = {
   cursor: string;
   databaseEpoch: string | null;
@@ -93,7 +96,9 @@ export async function downloadChanges(store: AccountStore, api: ApiClient, appVe
   let page: DownloadResponse;
   do {
     const { cursor } = store.values.get(DOWNLOAD_STATE);
-    page = await api.get(cursor ? `/sync?cursor=${encodeURIComponent(cursor)}` : '/sync', downloadResponseSchema);
+    page = await api.get(cursor ? `/sync?cursor=${encodeURIComponent(cursor)}` : '/sync', downloadResponseSchema, {
+      timeoutMs: PAGE_TIMEOUT_MS,
+    });
     savePage(store, page, appVersion);
   } while (page.hasMore);
 }

@@ -4,22 +4,16 @@ import type { ApiClient } from '../api/api-client';
 import { NetworkError } from '../api/api-errors';
 import { defineStoredValue } from '../database/value-store';
 import { attachRawEvents, dequeueRecord, listPendingRecords, markRecordRejected } from '../records/upload-queue';
+import { takeUploadBatch } from './upload-batch';
 
-/** A batch ends before it passes this length of JSON, so that it completes on a slow connection. */
-const MAXIMUM_BATCH_LENGTH = 512 * 1024;
+const UNEXPLAINED_REJECTION = { code: 'invalidRecord', message: 'The study could not accept this entry.' };
 
 export const LAST_UPLOAD_AT = defineStoredValue<string | null>('lastUploadAt', null);
 
 function getNextBatch(store: AccountStore): SyncRecord[] {
-  const batch: SyncRecord[] = [];
-  let batchLength = 0;
-  for (const pendingRecord of listPendingRecords(store, MAXIMUM_UPLOAD_RECORD_COUNT)) {
-    const record = attachRawEvents(store, pendingRecord);
-    batchLength += JSON.stringify(record).length;
-    if (batch.length > 0 && batchLength > MAXIMUM_BATCH_LENGTH) break;
-    batch.push(record);
-  }
-  return batch;
+  return takeUploadBatch(listPendingRecords(store, MAXIMUM_UPLOAD_RECORD_COUNT), (record) =>
+    attachRawEvents(store, record),
+  );
 }
 
 async function uploadBatch(store: AccountStore, api: ApiClient, records: SyncRecord[]): Promise<void> {
@@ -30,13 +24,8 @@ async function uploadBatch(store: AccountStore, api: ApiClient, records: SyncRec
   store.database.transact(() => {
     for (const { id, status, error } of results) {
       if (id === null) continue;
-      if (status !== 'rejected') dequeueRecord(store, id);
-      else
-        markRecordRejected(
-          store,
-          id,
-          error ?? { code: 'invalidRecord', message: 'The study could not accept this entry.' },
-        );
+      if (status === 'rejected') markRecordRejected(store, id, error ?? UNEXPLAINED_REJECTION);
+      else dequeueRecord(store, id);
     }
     store.values.set(LAST_UPLOAD_AT, store.clock.getNow().toISOString());
   });
