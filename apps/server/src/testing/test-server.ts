@@ -38,7 +38,12 @@ export type TestServer = Services & {
   stop(): Promise<void>;
 };
 
-type TestServerOptions = { now?: Date | string; environment?: Record<string, string> };
+type TestServerOptions = {
+  now?: Date | string;
+  environment?: Record<string, string>;
+  /** SQL from `pg_dump --inserts`. It is loaded before the migrations, and replaces `study-content/`. */
+  dump?: string;
+};
 
 /** Starts the real app with its own database, file directory and SMTP inbox. `stop` removes all three. */
 export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
@@ -65,9 +70,10 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
   }
 
   try {
+    if (options.dump) await database.pool.query(`${options.dump}; reset all`);
     await migrateDatabase(database);
     const publication = { directory: path.resolve('study-content'), publishedAt: clock.now(), allowUnapproved: true };
-    await database.transaction().execute((transaction) => publishContent(transaction, publication));
+    if (!options.dump) await database.transaction().execute((transaction) => publishContent(transaction, publication));
   } catch (error) {
     await stop();
     throw error;
