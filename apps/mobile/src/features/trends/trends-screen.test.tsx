@@ -137,7 +137,7 @@ describe('Trends', () => {
 
   it("opens the 90-day chart of Home's insight", async () => {
     const app = await renderHome(buildSleepPattern());
-    expect(screen.getByText(INSIGHT_SENTENCE)).toBeOnTheScreen();
+    await screen.findByText(INSIGHT_SENTENCE);
 
     await app.press('See the chart of fatigue and sleep');
 
