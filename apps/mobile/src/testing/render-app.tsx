@@ -31,9 +31,8 @@ export async function renderApp(platform: FakePlatform) {
     advanceClock: (durationMs: number) => changeDevice(() => platform.clock.advance(durationMs)),
     /** Waits for the control, and presses it DOUBLE_TAP_INTERVAL_MS later on the fake clock. */
     async press(name: string | RegExp) {
-      await screen.findByRole(PRESSABLE_ROLES, { name });
+      const control = await screen.findByRole(PRESSABLE_ROLES, { name });
       await changeDevice(() => platform.clock.advance(DOUBLE_TAP_INTERVAL_MS));
-      const control = screen.getByRole(PRESSABLE_ROLES, { name });
       await act(async () => void fireEvent.press(control));
     },
     async type(label: string | RegExp, text: string) {
