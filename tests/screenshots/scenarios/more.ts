@@ -96,6 +96,13 @@ export const scenarios: Scenario[] = [
     prepareServer: publishAmendment,
     run: pressFromMore('Sub-studies'),
   },
+  {
+    route: 'SubStudies',
+    state: 'none open',
+    account: 'new',
+    prepareServer: ({ server }) => server.database.updateTable('subStudies').set({ open: false }).execute(),
+    run: pressAndWait(['Sub-studies'], 'None are open'),
+  },
   { route: 'SubStudies', state: 'open', account: 'new', run: pressFromMore('Sub-studies') },
   {
     route: 'SubStudies',
@@ -147,6 +154,13 @@ export const scenarios: Scenario[] = [
     account: 'new',
     prepareServer: ({ server }) => server.database.deleteFrom('announcements').execute(),
     run: pressAndWait([/^Study news/], 'No news yet'),
+  },
+  {
+    route: 'Announcements',
+    state: 'never loaded',
+    account: 'new',
+    preparePhone: ({ intercept }) => intercept('/announcements', 'unreachable'),
+    run: pressAndWait([/^Study news/], 'Connect to see the news'),
   },
   { route: 'Volunteer', state: 'first use', account: 'new', run: pressFromMore(/^Volunteer/) },
   {
@@ -223,6 +237,13 @@ export const scenarios: Scenario[] = [
     state: 'offline',
     account: 'new',
     run: pressAndWait(['Signed consents', /^Main study/], 'Try again', { isOffline: true }),
+  },
+  {
+    route: 'SignedConsent',
+    state: 'loading',
+    account: 'new',
+    preparePhone: ({ intercept }) => intercept('/consent-documents', 'pending'),
+    run: pressFromMore('Signed consents', /^Main study/),
   },
   { route: 'PrivacyPolicy', state: 'filled', account: 'new', run: pressFromMore('Privacy policy') },
   { route: 'Withdraw', state: 'filled', account: 'new', run: pressFromMore('Withdraw from study') },

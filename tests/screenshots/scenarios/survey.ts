@@ -1,4 +1,5 @@
 import type { Scenario } from '../scenario';
+import { publishAmendment } from './journeys/amendment';
 import { answerSliders, dragSlider, startSurvey, submitSurvey, TYPICAL_SCORES } from './survey/steps';
 
 export const scenarios: Scenario[] = [
@@ -75,6 +76,16 @@ export const scenarios: Scenario[] = [
     account: 'new',
     prepareServer: ({ server }) => server.database.pool.query("update survey_definitions set definition = '{}'"),
     run: startSurvey,
+  },
+  {
+    route: 'Survey',
+    state: 'paused',
+    account: 'new',
+    prepareServer: publishAmendment,
+    async run({ press, waitForText }) {
+      for (const name of ['More', 'Feedback survey']) await press(name);
+      await waitForText('Surveys are paused');
+    },
   },
   { route: 'Survey', state: 'done', account: 'new', run: submitSurvey },
   {

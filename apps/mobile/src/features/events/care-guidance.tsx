@@ -27,7 +27,7 @@ function SignsCard({ icon, tone, title, signs, children }: SignsCardProps): Reac
     <Card>
       <Row>
         {!isLargeText && <IconTile icon={icon} tone={tone} />}
-        <Text role="heading" variant="headline">
+        <Text role="heading" variant="label">
           {title}
         </Text>
       </Row>

@@ -39,16 +39,16 @@ export function EventLogScreen(): ReactElement {
         data: events,
         keyExtractor: (event) => event.eventId,
         renderItem: ({ item }) => <EventRow event={item} />,
+        ListEmptyComponent: (
+          <EmptyState
+            illustration="emptyLog"
+            title="No events yet"
+            message="Note a new medicine, a fall or a question as it comes up, so you don’t have to remember it at your next visit."
+          />
+        ),
       }}
     >
       {isPaused && <PausedBanner />}
-      {events.length === 0 && (
-        <EmptyState
-          illustration="emptyLog"
-          title="No events yet"
-          message="Note a new medicine, a fall or a question as it comes up, so you don’t have to remember it at your next visit."
-        />
-      )}
     </ListScreen>
   );
 }

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { CommonActions, type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
+import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useAccountStore, useToday } from '../../data';
@@ -8,6 +9,8 @@ import {
   ConfirmDialog,
   DateField,
   InlineError,
+  ListGroup,
+  ListRow,
   Note,
   RadioGroup,
   Screen,
@@ -110,7 +113,15 @@ export function LabResultScreen(): ReactElement {
       <Note>Results are kept and shown in ng/mL. Your care team can tell you what your level means.</Note>
       {result && (
         <>
-          <Button variant="text" label="Delete this result" onPress={() => setIsConfirmingDeletion(true)} />
+          <ListGroup>
+            <ListRow
+              isDanger
+              icon={Trash}
+              title="Delete this result"
+              accessoryIcon={null}
+              onPress={() => setIsConfirmingDeletion(true)}
+            />
+          </ListGroup>
           <ConfirmDialog
             isDestructive
             isVisible={isConfirmingDeletion}

@@ -35,10 +35,12 @@ function SignedConsent({ consent }: { consent: ConsentRecord }): ReactElement {
       subtitle={`${describeSignature(consent)} by ${signedName}`}
       onBack={navigation.goBack}
       footer={
-        <>
-          <InlineError message={sharing.errorMessage} />
-          <Button icon={Share} label="Share signed PDF" isBusy={sharing.isSending} onPress={() => sharing.send()} />
-        </>
+        !query.isError && (
+          <>
+            <InlineError message={sharing.errorMessage} />
+            <Button icon={Share} label="Share signed PDF" isBusy={sharing.isSending} onPress={() => sharing.send()} />
+          </>
+        )
       }
     >
       {query.data ? (

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } 
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePlatform } from '../../platform/ports/platform-context';
 import { useSinglePress } from '../accessibility/use-single-press';
+import { useScrollEdges } from '../screen/use-scroll-edges';
 import { createStyleHook, useTheme } from '../theme/theme';
 import { RADII, SPACING } from '../theme/tokens';
 import { Button, IconButton } from './button';
@@ -28,6 +29,7 @@ export function Sheet({ isVisible, title, footer, children, onClose }: SheetProp
   const { lifecycle } = usePlatform();
   // A modal is above every other view, so it turns transparent to let the privacy cover show.
   const opacity = useSyncExternalStore(lifecycle.subscribe, () => (lifecycle.getState() === 'active' ? 1 : 0));
+  const { scrollProps, hasContentBelow } = useScrollEdges();
   if (!isVisible) return null;
   return (
     <Modal
@@ -40,7 +42,7 @@ export function Sheet({ isVisible, title, footer, children, onClose }: SheetProp
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { opacity, paddingTop: insets.top + SPACING.md }]}>
         <Backdrop onPress={onClose} />
         <View onAccessibilityEscape={onClose} style={[styles.panel, { paddingBottom: insets.bottom }]}>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView {...scrollProps} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             <Row justify="space-between" align="flex-start" style={styles.header}>
               <Text variant="title3" maximumScale={1.5} style={styles.title}>
                 {title}
@@ -50,7 +52,9 @@ export function Sheet({ isVisible, title, footer, children, onClose }: SheetProp
             {children}
             {isLargeText && footer}
           </ScrollView>
-          {footer && !isLargeText ? <Stack style={styles.footer}>{footer}</Stack> : null}
+          {footer && !isLargeText ? (
+            <Stack style={[styles.footer, hasContentBelow && styles.dividedFooter]}>{footer}</Stack>
+          ) : null}
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -115,8 +119,14 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderTopRightRadius: RADII.sheet,
     backgroundColor: colors.background,
   },
-  content: { gap: SPACING.md, padding: SPACING.xl },
+  content: { gap: SPACING.md, padding: SPACING.xl, paddingBottom: SPACING.md },
   header: { marginRight: -SPACING.sm },
   title: { paddingTop: SPACING.sm },
-  footer: { paddingHorizontal: SPACING.xl, paddingBottom: SPACING.md },
+  footer: {
+    paddingHorizontal: SPACING.xl,
+    paddingVertical: SPACING.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.background,
+  },
+  dividedFooter: { borderTopColor: colors.divider },
 }));

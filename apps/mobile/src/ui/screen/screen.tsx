@@ -123,7 +123,7 @@ export function ListScreen<Item>({
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         refreshControl={refreshControl}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.grow, styles.content]}
         ItemSeparatorComponent={ItemGap}
         ListHeaderComponent={
           <Stack style={styles.listHeader}>

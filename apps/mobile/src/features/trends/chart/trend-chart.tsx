@@ -16,7 +16,7 @@ import {
 import { SeriesLine } from './series-line';
 import { buildDiamondPath, getSeriesStyle } from './series-paths';
 
-const PLOT_HEIGHT = 220;
+const PLOT_HEIGHT = 160;
 /** Above the plot, for event markers. */
 const TOP_MARGIN = 22;
 const EDGE_MARGIN = 6;
@@ -98,7 +98,14 @@ export function TrendChart({
             />
             <Path d={eventCenters.map((center) => buildDiamondPath(center, 6)).join('')} fill={colors.accentText} />
             {seriesPoints
-              .map((points, index) => <SeriesLine key={index} points={points} seriesIndex={index} />)
+              .map((points, index) => (
+                <SeriesLine
+                  key={index}
+                  points={points}
+                  seriesIndex={index}
+                  isYesOrNo={metrics[index]?.kind === 'dailyFactor'}
+                />
+              ))
               .reverse()}
             {seriesPoints.map((points, index) => {
               const { color, buildMarkerPath } = getSeriesStyle(index);
