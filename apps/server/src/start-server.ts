@@ -3,7 +3,7 @@ import type { Config } from './config';
 import { createApp } from './create-app';
 import { assertDatabaseReachable } from './database/database';
 import { migrateDatabase } from './database/migrate';
-import { listen } from './http/listen';
+import { startListener } from './http/listen';
 import { startJobWorker } from './jobs/worker';
 import { openServices, type Services } from './services';
 
@@ -22,7 +22,7 @@ export async function startServer(
   const services = openServices(config);
   await assertDatabaseReachable(services.database);
   await migrateDatabase(services.database);
-  const listener = await listen(createApp(services, middleware), config);
+  const listener = await startListener(createApp(services, middleware), config);
   const jobWorker = await startJobWorker(services);
   return {
     url: listener.url,

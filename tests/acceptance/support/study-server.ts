@@ -56,7 +56,7 @@ export async function startStudyServer() {
   const enrollParticipant = (options?: Parameters<typeof serverModule.enrollParticipant>[1]) =>
     serverModule.enrollParticipant(server, { signedAt: DEFAULT_SIGNED_AT, ...options });
 
-  return {
+  const studyServer = {
     ...server,
     url,
     createPhone,
@@ -72,7 +72,8 @@ export async function startStudyServer() {
       const participant = options.participant ?? (await enrollParticipant());
       const platform = await createPhone(options);
       await storeSession(platform, participant, options);
-      return { ...(await renderApp(platform)), participant };
+      return { ...(await renderApp(platform)), participant, server: studyServer };
     },
   };
+  return studyServer;
 }

@@ -17,7 +17,7 @@ export function createOutputFile(directory: string, fileName: string): OutputFil
   const totals = { rowCount: 0, byteCount: 0 };
   let pendingText = '';
 
-  async function flush(): Promise<void> {
+  async function flushPendingText(): Promise<void> {
     hash.update(pendingText);
     totals.byteCount += Buffer.byteLength(pendingText);
     await appendFile(path.join(directory, fileName), pendingText);
@@ -28,10 +28,10 @@ export function createOutputFile(directory: string, fileName: string): OutputFil
     async append(text, rowCount) {
       pendingText += text;
       totals.rowCount += rowCount;
-      if (pendingText.length >= FLUSH_THRESHOLD_LENGTH) await flush();
+      if (pendingText.length >= FLUSH_THRESHOLD_LENGTH) await flushPendingText();
     },
     async finish() {
-      await flush();
+      await flushPendingText();
       return { path: fileName, ...totals, sha256: hash.digest('hex') };
     },
   };

@@ -5,7 +5,7 @@ import { pathToFileURL } from 'node:url';
 import { cors } from 'hono/cors';
 import { parseConfig } from '../config';
 import { publishContent } from '../features/content';
-import { listen } from '../http/listen';
+import { startListener } from '../http/listen';
 import type { Services } from '../services';
 import { startServer } from '../start-server';
 import { startSmtpInbox, type SmtpInbox } from '../testing/smtp-inbox';
@@ -54,7 +54,10 @@ export async function startDemoServer(options: DemoServerOptions): Promise<DemoS
   const server = await startServer(parseConfig(environment), {
     middleware: [cors({ exposeHeaders: ['Retry-After'] })],
   });
-  const inboxListener = await listen(createInboxApp(inbox.messages), { host: bindAddress, port: options.inboxPort });
+  const inboxListener = await startListener(createInboxApp(inbox.messages), {
+    host: bindAddress,
+    port: options.inboxPort,
+  });
   const { services } = server;
 
   async function stop(): Promise<void> {

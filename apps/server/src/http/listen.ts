@@ -16,7 +16,10 @@ export type Listener = {
   close(): Promise<void>;
 };
 
-export async function listen(app: Application, { host, port }: { host: string; port: number }): Promise<Listener> {
+export async function startListener(
+  app: Application,
+  { host, port }: { host: string; port: number },
+): Promise<Listener> {
   const server = serve({ fetch: app.fetch, hostname: host, port }) as Server;
   server.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   await once(server, 'listening');

@@ -7,7 +7,7 @@ import { createDatabase } from '../database/database';
 import { migrateDatabase } from '../database/migrate';
 import { publishContent } from '../features/content';
 import { createFileStore } from '../file-store/create-file-store';
-import { listen, type Listener } from '../http/listen';
+import { startListener, type Listener } from '../http/listen';
 import { runDueJobs } from '../jobs/worker';
 import { createLogger } from '../logger';
 import type { Services } from '../services';
@@ -94,7 +94,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
       await runDueJobs(services);
     },
     async listen() {
-      listener ??= await listen(app, config);
+      listener ??= await startListener(app, config);
       return listener.url;
     },
     stop,

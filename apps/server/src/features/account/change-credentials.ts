@@ -8,7 +8,7 @@ import { createChallenge, findChallenge, redeemChallenge } from '../auth/challen
 import { hashPassword } from '../auth/passwords';
 import { replacePassword } from '../auth/replace-password';
 import { assertSessionActive } from '../auth/sessions';
-import { reauthenticate, type AccountRequest } from './reauthenticate';
+import { verifyReauthentication, type AccountRequest } from './reauthenticate';
 
 const UNIQUE_VIOLATION = '23505';
 
@@ -16,7 +16,7 @@ export async function changePassword(
   request: AccountRequest<{ reauthentication: Reauthentication; newPassword: string }>,
   services: Services,
 ): Promise<void> {
-  await reauthenticate(request, services);
+  await verifyReauthentication(request, services);
   const { accountId, tokenHash } = request.session;
   const passwordHash = await hashPassword(request.body.newPassword);
   await services.database.transaction().execute(async (transaction) => {
@@ -35,7 +35,7 @@ export async function requestEmailChange(
   request: AccountRequest<{ reauthentication: Reauthentication; newEmail: string }>,
   services: Services,
 ): Promise<{ challengeId: string }> {
-  await reauthenticate(request, services);
+  await verifyReauthentication(request, services);
   return createChallenge(services, {
     purpose: 'changeEmail',
     email: request.body.newEmail,

@@ -15,7 +15,7 @@ import { changePassword, confirmEmailChange, requestEmailChange } from './change
 import { deleteAccount } from './delete-account';
 import { deleteFilesJob } from './erase-participant';
 import { readAccount } from './read-account';
-import { reauthenticate, requestReauthenticationCode } from './reauthenticate';
+import { verifyReauthentication, requestReauthenticationCode } from './reauthenticate';
 import { withdrawalRoutes } from './withdrawal-routes';
 
 const routes = [
@@ -75,7 +75,7 @@ const routes = [
     body: accountDeletionRequestSchema,
     response: emptyResponseSchema,
     async handle(request, services) {
-      await reauthenticate(request, services);
+      await verifyReauthentication(request, services);
       const deletion = { accountId: request.session.accountId, actor: PARTICIPANT_ACTOR, now: services.clock.now() };
       await services.database.transaction().execute((transaction) => deleteAccount(transaction, deletion));
       return {};

@@ -17,7 +17,7 @@ export async function requestReauthenticationCode(
 }
 
 /** Throws unless the request proves, by password or by code, that the account's owner is holding the phone. */
-export async function reauthenticate(
+export async function verifyReauthentication(
   {
     session: { accountId },
     body: { reauthentication },

@@ -18,13 +18,13 @@ const readAccount = async (account) =>
 const listRecordIds = async (account) =>
   (await downloadTestRecords(server, await addSession(server, account))).map(({ id }) => id);
 
-function withdraw({ sessionToken, consentId }, overrides = {}) {
+function postWithdrawal({ sessionToken, consentId }, overrides = {}) {
   const body = { consentId, requestedAt: getTimestamp(), ...overrides };
   return server.request('POST', '/withdrawal', { sessionToken, body });
 }
 
 async function withdrawAndSignIn(participant) {
-  await withdraw(participant);
+  await postWithdrawal(participant);
   server.clock.advance(MS_PER_HOUR);
   return addSession(server, participant);
 }
@@ -34,7 +34,7 @@ describe('withdrawal', () => {
     const participant = await enrollParticipant(server);
     await insertConsent(server, participant.participantId, { studyId: 'heat' });
 
-    const { body } = await withdraw(participant);
+    const { body } = await postWithdrawal(participant);
 
     const withdrawnAt = getTimestamp();
     expect(body).toEqual({ withdrawnAt });
@@ -48,16 +48,16 @@ describe('withdrawal', () => {
     const participant = await enrollParticipant(server);
     const otherPhone = await addSession(server, participant);
 
-    await withdraw(participant);
+    await postWithdrawal(participant);
 
-    expect((await withdraw(participant)).body.error.code).toBe('participantWithdrawn');
+    expect((await postWithdrawal(participant)).body.error.code).toBe('participantWithdrawn');
     expect(await getSessionState(server, otherPhone)).toBe('participantWithdrawn');
   });
 
   test('is confirmed by one mail', async () => {
     const participant = await enrollParticipant(server);
 
-    await Promise.all([withdraw(participant), withdraw(participant)]);
+    await Promise.all([postWithdrawal(participant), withdraw(participant)]);
     await server.runJobs();
 
     expect(server.inbox.listMessages(participant.email)).toMatchObject([
@@ -70,18 +70,18 @@ describe('withdrawal', () => {
     const requestedAt = getTimestamp();
     server.clock.advance(200 * MS_PER_DAY);
 
-    expect((await withdraw(participant, { requestedAt })).body).toEqual({ withdrawnAt: requestedAt });
+    expect((await postWithdrawal(participant, { requestedAt })).body).toEqual({ withdrawnAt: requestedAt });
   });
 
   test('does not accept a token that was signed out', async () => {
     const participant = await enrollParticipant(server);
     await server.request('POST', '/auth/logout', participant);
 
-    expect((await withdraw(participant)).body.error.code).toBe('sessionInvalid');
+    expect((await postWithdrawal(participant)).body.error.code).toBe('sessionInvalid');
   });
 
   test("is never dated in the server's future", async () => {
-    const { body } = await withdraw(await enrollParticipant(server), { requestedAt: getTimestamp(MS_PER_DAY) });
+    const { body } = await postWithdrawal(await enrollParticipant(server), { requestedAt: getTimestamp(MS_PER_DAY) });
 
     expect(body.withdrawnAt).toBe(getTimestamp());
   });
@@ -91,7 +91,7 @@ describe('withdrawal', () => {
     const earlierRecord = buildSurveyRecord();
     const laterRecord = buildSurveyRecord({ date: '2027-03-09' }, { recordedAt: getTimestamp(1) });
 
-    await withdraw(participant, { records: [earlierRecord, laterRecord, 'not a record'] });
+    await postWithdrawal(participant, { records: [earlierRecord, laterRecord, 'not a record'] });
 
     expect(await listRecordIds(participant)).toEqual([earlierRecord.id]);
   });
@@ -99,7 +99,7 @@ describe('withdrawal', () => {
   test("with another participant's consent id gets 404", async () => {
     const { consentId } = await enrollParticipant(server);
 
-    expect((await withdraw(await enrollParticipant(server), { consentId })).status).toBe(404);
+    expect((await postWithdrawal(await enrollParticipant(server), { consentId })).status).toBe(404);
   });
 });
 
@@ -110,7 +110,7 @@ describe('an upload that races a withdrawal', () => {
     const records = [buildSurveyRecord(), buildRecord('profileField', { field: 'hasMs', value: 'yes' })];
     const senders = {
       upload: () => server.request('POST', '/sync', { ...participant, body: { records } }),
-      withdrawal: () => withdraw(participant),
+      withdrawal: () => postWithdrawal(participant),
     };
     const responses = {};
     await server.database.transaction().execute(async (transaction) => {
@@ -174,7 +174,7 @@ describe('rejoining', () => {
     const participant = await withdrawAndSignIn(await enrollParticipant(server));
     await postConsent(server, participant);
 
-    expect((await withdraw(participant)).status).toBe(200);
+    expect((await postWithdrawal(participant)).status).toBe(200);
 
     expect((await readAccount(participant)).consents[1].withdrawnAt).toBeNull();
     expect(await getSessionState(server, participant)).toBe('active');

@@ -39,7 +39,7 @@ export function Peg({ runner, pegIndex, heldPegIndex }: PegProps): ReactElement 
       Math.round(pointX),
       Math.round(pointY),
     ]);
-    runner.dispatch({ type: 'drag', timeMs, pegIndex, path: runPath });
+    runner.dispatchEvent({ type: 'drag', timeMs, pegIndex, path: runPath });
     const center = getPegCenter(runner.getState(), pegIndex);
     x.set(withTiming(center.x, { duration: DURATIONS_MS.short }));
     y.set(withTiming(center.y, { duration: DURATIONS_MS.short }));

@@ -69,7 +69,8 @@ export function RunStep({ taskType, step, onAbort }: RunStepProps): ReactElement
   }, [clock, isConfirmingStop, isWalk]);
 
   function stopRun(): void {
-    if (isWalk && step.name === 'running') step.runner.dispatch({ type: 'stop', timeMs: step.runner.getElapsedMs() });
+    if (isWalk && step.name === 'running')
+      step.runner.dispatchEvent({ type: 'stop', timeMs: step.runner.getElapsedMs() });
     else onAbort();
   }
 

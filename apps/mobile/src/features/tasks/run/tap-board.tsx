@@ -40,7 +40,7 @@ function createTouches(runner: TaskRunner, layout: TargetLayout): Touches {
         const point = { x: Math.round(pageX - boardOrigin.x), y: Math.round(pageY - boardOrigin.y) };
         const target = findTargetAt(layout, point);
         targetsByTouchId.set(identifier, target);
-        runner.dispatch({ type: 'tap', timeMs: runner.getTouchTimeMs(timestamp), target, ...point });
+        runner.dispatchEvent({ type: 'tap', timeMs: runner.getTouchTimeMs(timestamp), target, ...point });
       }
       changes.emit();
     },
@@ -73,7 +73,7 @@ function TargetSlot<State extends RunState>({
       aria-label={getTargetLabel(target)}
       accessibilityActions={[{ name: 'activate' }]}
       onAccessibilityAction={() =>
-        runner.dispatch({ type: 'tap', timeMs: runner.getElapsedMs(), target, ...getFrameCenter(frame) })
+        runner.dispatchEvent({ type: 'tap', timeMs: runner.getElapsedMs(), target, ...getFrameCenter(frame) })
       }
       style={[styles.slot, position]}
     >

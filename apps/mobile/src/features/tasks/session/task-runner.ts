@@ -16,7 +16,7 @@ export type TaskRunner<State extends RunState = RunState> = {
   getElapsedMs(): number;
   /** Converts the `timestamp` of a touch event, which is on the system's input clock, to a time in the run. */
   getTouchTimeMs(timestamp: number): number;
-  dispatch(event: TaskEvent): void;
+  dispatchEvent(event: TaskEvent): void;
   /** Stops the timers and returns what was recorded. Later events are ignored. */
   stop(): Omit<TaskRun, 'hand'>;
 };
@@ -42,12 +42,12 @@ export function startTaskRunner<State extends RunState>(
     const dueMs = state.isFinished ? null : protocol.getNextTimerMs(state);
     if (dueMs === null) return;
     cancelTimer = clock.schedule(
-      () => dispatch({ type: 'timer', timeMs: Math.max(dueMs, getElapsedMs()) }),
+      () => dispatchEvent({ type: 'timer', timeMs: Math.max(dueMs, getElapsedMs()) }),
       dueMs - getElapsedMs(),
     );
   }
 
-  function dispatch(event: TaskEvent): void {
+  function dispatchEvent(event: TaskEvent): void {
     if (isStopped) return;
     events.push(event);
     state = applyTaskEvent(protocol, state, event);
@@ -65,7 +65,7 @@ export function startTaskRunner<State extends RunState>(
       touchClockOffsetMs = Math.min(touchClockOffsetMs, getElapsedMs() - timestamp);
       return Math.round(timestamp + touchClockOffsetMs);
     },
-    dispatch,
+    dispatchEvent,
     stop() {
       isStopped = true;
       cancelTimer?.();

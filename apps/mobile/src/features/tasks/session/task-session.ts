@@ -139,14 +139,14 @@ export function createTaskSession(store: AccountStore, platform: Platform, taskT
     });
   }
 
-  function interrupt(reason: InvalidReason): void {
+  function interruptAttempt(reason: InvalidReason): void {
     if (step.name === 'countdown' || step.name === 'running') endRun(step, reason);
     else if (step.name === 'handIntro' && !step.handTurn.isFirst) showResult(buildResult(attempt, reason));
   }
 
   function handleLifecycleChange(state: AppLifecycleState): void {
-    if (state === 'background') interrupt('backgrounded');
-    else if (state === 'inactive' && stopTimedPhase) interrupt('interrupted');
+    if (state === 'background') interruptAttempt('backgrounded');
+    else if (state === 'inactive' && stopTimedPhase) interruptAttempt('interrupted');
   }
 
   return {
@@ -186,7 +186,7 @@ export function createTaskSession(store: AccountStore, platform: Platform, taskT
       );
       showResult(buildResult(attempt, 'declined'));
     },
-    abort: () => interrupt('aborted'),
+    abort: () => interruptAttempt('aborted'),
     retrySave() {
       if (step.name === 'result' && !step.isSaved) showResult(step.result);
     },

@@ -23,7 +23,7 @@ export function startWalkRecorder(runner: TaskRunner, { clock, motionSensor, spe
     samples = [];
     // The next batch is scheduled first, because this one can end the run, which cancels it.
     cancelBatch = scheduleBatch();
-    runner.dispatch({ type: 'samples', timeMs: runner.getElapsedMs(), samples: batch });
+    runner.dispatchEvent({ type: 'samples', timeMs: runner.getElapsedMs(), samples: batch });
   }
 
   let cancelBatch = scheduleBatch();
