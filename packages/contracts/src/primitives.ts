@@ -29,11 +29,13 @@ export const localDateSchema = z.iso
 
 export const localTimeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'must match HH:mm');
 
+const MILLISECOND_TIMESTAMP_LENGTH = '2027-01-11T00:00:00.000Z'.length;
+
 /** Digits below a millisecond are cut off, because PostgreSQL would round them, possibly out of the range. */
 export const timestampSchema = z.iso
   .datetime()
   .max(30)
-  .overwrite((text) => text.replace(/(\.\d{3})\d+/, '$1'))
+  .overwrite((text) => (text.length > MILLISECOND_TIMESTAMP_LENGTH ? text.replace(/(\.\d{3})\d+/, '$1') : text))
   .refine((text) => text >= '1900' && text < '2200', 'must be a UTC timestamp from 1900 to 2199');
 
 export const timeZoneSchema = z.string().regex(/^[\w+:/-]{1,64}$/, 'must be a time zone name');

@@ -5,10 +5,12 @@ import type { ParsedRecord, ValidRecord } from './parse-upload';
 import type { RecordStore } from './record-stores';
 import type { UploadState } from './upload-state';
 
+type Row = Record<string, unknown>;
+
 export type CheckedUpload = {
   context: UploadContext;
   /** The accepted records of each type, with their rows. */
-  inserts: Map<RecordStore, { records: SyncRecord[]; rows: object[] }>;
+  inserts: Map<RecordStore, { records: SyncRecord[]; rows: Row[] }>;
   /** The valid records whose ids were already stored. */
   duplicates: ValidRecord[];
   /** One per record, before conflicts are known. */
@@ -20,7 +22,7 @@ async function buildRow(
   { record, store: { handler } }: ValidRecord,
   consents: ConsentPeriod[],
   context: UploadContext,
-): Promise<object> {
+): Promise<Row> {
   const { id, consentVersion, recordedAt, timeZone } = record;
   const studyId = handler.getStudyId ? await handler.getStudyId(record, context) : MAIN_STUDY_ID;
   const envelope = { id, studyId, consentVersion, recordedAt, timeZone };

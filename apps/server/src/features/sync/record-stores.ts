@@ -37,7 +37,12 @@ const ENVELOPE_COLUMNS = {
 export type RecordStore = {
   handler: RecordHandler;
   payloadSchema: z.ZodType;
-  /** Takes JSON rows, then participantId and receivedAt by each row's `uploadIndex`. Returns the new conflicts. */
+  /** The envelope's columns, then the handler's. */
+  columnNames: string[];
+  /**
+   * Takes the uploads' participantIds and receivedAt values, a JSON array with each row's index into those, and a JSON
+   * array for each of `columnNames`. Returns the new conflicts.
+   */
   insertRows: PreparedStatement<{ participantId: string; id: string }>;
   /** `from … where …`, whose parameters are participantId, an exclusive lower and an inclusive upper `sequence`. */
   rangeClause: string;
@@ -49,28 +54,36 @@ function toSqlName(name: string): string {
   return `"${name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`)}"`;
 }
 
+/** Values travel by column, because repeating the names in every row doubles the JSON. A JSON null is stored as NULL. */
+function buildInsertStatement(table: string, columns: [name: string, type: string][]): string {
+  const names = columns.map(([name]) => toSqlName(name)).join(', ');
+  const sources = columns.map(
+    ([, type], index) => `${type === 'jsonb' ? 'jsonb_array_elements' : 'json_array_elements_text'}($${index + 4})`,
+  );
+  const values = columns.map(([name, type]) =>
+    type === 'jsonb' ? `nullif(${toSqlName(name)}, 'null')` : `${toSqlName(name)}::${type}`,
+  );
+  return `with inserted as (
+      insert into ${table} (participant_id, received_at, ${names})
+      select ($1::uuid[])[upload_index::integer + 1], ($2::timestamptz[])[upload_index::integer + 1], ${values.join(', ')}
+      from rows from (json_array_elements_text($3), ${sources.join(', ')}) as uploaded (upload_index, ${names})
+      returning participant_id, id, is_conflict
+    )
+    select participant_id, id from inserted where is_conflict`;
+}
+
 function createRecordStore(handler: RecordHandler): RecordStore {
   const table = toSqlName(handler.table);
   const columns = Object.entries({ ...ENVELOPE_COLUMNS, ...handler.columns });
   const columnNames = columns.map(([name]) => name);
-  const quotedNames = columnNames.map((name) => `"${name}"`);
-  const columnDefinitions = columns.map(([name, type]) => `"${name}" ${type}`);
   const downloadedNames = columnNames.filter((name) => !handler.uploadOnlyColumns?.includes(name));
   const rangeClause = `from ${table} where participant_id = $1 and sequence > $2 and sequence <= $3 and not is_conflict`;
   return {
     handler,
+    columnNames,
     rangeClause,
     payloadSchema: z.compile(RECORD_TYPES[handler.type].payloadSchema),
-    insertRows: definePreparedStatement(
-      `insert-${handler.type}`,
-      `with inserted as (
-        insert into ${table} (participant_id, received_at, ${columnNames.map(toSqlName).join(', ')})
-        select ($2::uuid[])["uploadIndex" + 1], ($3::timestamptz[])["uploadIndex" + 1], ${quotedNames.join(', ')}
-        from json_to_recordset($1) as uploaded ("uploadIndex" integer, ${columnDefinitions.join(', ')})
-        returning participant_id, id, is_conflict
-      )
-      select participant_id, id from inserted where is_conflict`,
-    ),
+    insertRows: definePreparedStatement(`insert-${handler.type}`, buildInsertStatement(table, columns)),
     selectRows: definePreparedStatement(
       `select-${handler.type}`,
       `select ${downloadedNames.map(toSqlName).join(', ')} ${rangeClause}`,

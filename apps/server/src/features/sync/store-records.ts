@@ -20,10 +20,12 @@ async function insertRecords(
     return insert ? [{ context, ...insert }] : [];
   });
   if (inserts.length === 0) return;
+  const rows = inserts.flatMap((insert) => insert.rows);
   const conflicts = await store.insertRows(transaction, [
-    JSON.stringify(inserts.flatMap(({ rows }, uploadIndex) => rows.map((row) => Object.assign(row, { uploadIndex })))),
     inserts.map(({ context }) => context.participantId),
     inserts.map(({ context }) => context.receivedAt.toISOString()),
+    JSON.stringify(inserts.flatMap((insert, uploadIndex) => insert.rows.map(() => uploadIndex))),
+    ...store.columnNames.map((name) => JSON.stringify(rows.map((row) => row[name]))),
   ]);
   for (const { participantId, id } of conflicts) uploads.get(participantId)?.conflictIds.add(id);
   for (const { records, context } of inserts) await store.handler.afterInsert?.(records, context);
