@@ -28,17 +28,19 @@ function getEnrolledAccount(phone: SimulatedPhone): SignedInAccount | null {
 }
 
 function saveAsScreen(
-  { phone, savedRecords, withdrawingAccountIds }: Context,
+  { phone, savedRecords, withdrawingAccountIds, stepRefusingAccountIds }: Context,
   buildRecord: (today: string) => NewRecord,
 ) {
   const store = getEnrolledAccount(phone)?.store;
   if (!store || isCollectionPaused(store)) return;
   const newRecord = buildRecord(store.clock.getLocalNow().date);
   const { accountId } = store;
+  const isDeletionAllowed =
+    withdrawingAccountIds.has(accountId) ||
+    (newRecord.type === 'healthSample' && stepRefusingAccountIds.has(accountId));
   try {
     const record = saveRecord(store, newRecord);
-    if (record)
-      savedRecords.push({ record, accountId, phone, isDeletionAllowed: withdrawingAccountIds.has(accountId) });
+    if (record) savedRecords.push({ record, accountId, phone, isDeletionAllowed });
   } catch {
     ignoreShownError();
   }
@@ -53,6 +55,7 @@ async function setStepSharing(context: Context, isEnabled: boolean) {
   if (!account) return;
   if (isEnabled) return enableSharing(account, 'steps');
   disableSharing(account.store, 'steps');
+  context.stepRefusingAccountIds.add(account.store.accountId);
   allowDeletion(context, account.store.accountId, ({ record }) => record.type === 'healthSample');
 }
 

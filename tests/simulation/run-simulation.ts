@@ -23,6 +23,7 @@ async function runHistory({ server, sql, defect }: Environment, actions: Action[
     participants: [await enrollParticipant(server), await enrollParticipant(server)],
     savedRecords: [],
     withdrawingAccountIds: new Set(),
+    stepRefusingAccountIds: new Set(),
   };
   try {
     for (const phone of state.phones) {

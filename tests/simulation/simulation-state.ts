@@ -22,6 +22,8 @@ export type SimulationState = {
   savedRecords: SavedRecord[];
   /** Accounts with a withdrawal, which clears any other phone of theirs whenever that phone learns of it. */
   withdrawingAccountIds: Set<string>;
+  /** Accounts that turned steps off, which also covers values that a phone saves before it learns of that. */
+  stepRefusingAccountIds: Set<string>;
 };
 
 /** Signs out of any account and in to `accountId`, with a session that the server has just created. */
