@@ -3,6 +3,7 @@ import { saveRecord, type NewRecord } from '../../apps/mobile/src/data';
 import { buildSurveyRecord } from '../../apps/mobile/src/testing';
 import { findHeading, readCode } from './support/joining-steps';
 import {
+  confirmDeletion,
   enterEmailedCode,
   listOpenConsents,
   listSurveys,

@@ -11,6 +11,7 @@ import {
   startJourney,
 } from './support/joining-steps';
 import {
+  confirmDeletion,
   listOpenConsents,
   listSurveys,
   openMoreRow,

@@ -41,3 +41,10 @@ export async function enterEmailedCode(app: SignedInApp, email = app.participant
   await screen.findByLabelText('6-digit code');
   await app.type('6-digit code', await readCode({ app, server: app.server, email }));
 }
+
+export async function confirmDeletion(app: SignedInApp) {
+  await app.press('Email me a code');
+  await enterEmailedCode(app);
+  await app.press('Delete my account');
+  await app.press('Yes, delete it');
+}

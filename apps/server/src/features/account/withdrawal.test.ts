@@ -57,7 +57,7 @@ describe('withdrawal', () => {
   test('is confirmed by one mail', async () => {
     const participant = await enrollParticipant(server);
 
-    await Promise.all([postWithdrawal(participant), withdraw(participant)]);
+    await Promise.all([postWithdrawal(participant), postWithdrawal(participant)]);
     await server.runJobs();
 
     expect(server.inbox.listMessages(participant.email)).toMatchObject([
